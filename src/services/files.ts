@@ -1,0 +1,3 @@
+export interface Files {
+  exists(path: string): Promise<boolean>;
+}

@@ -1,0 +1,20 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { MapViewProps } from './mapView';
+
+/** Runs diagonally, from the top left to the bottom right. */
+export interface GradientProps {
+  colors: readonly string[];
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** What only the host can draw. */
+export interface Views {
+  Gradient: ComponentType<GradientProps>;
+  /** Null in a build that has no map token. */
+  MapView: ComponentType<MapViewProps> | null;
+  /** How the host pushes a screen, where the platform's way will not do. */
+  stackOptions?: NativeStackNavigationOptions;
+}

@@ -1,0 +1,16 @@
+const workletsResolver = require('react-native-worklets/jest/resolver.js');
+
+// Their CommonJS builds break under the worklets plugin, so load the source, as Metro does.
+const loadedFromSource = [
+  'react-native-gesture-handler',
+  '@gorhom/bottom-sheet',
+];
+
+module.exports = (request, options) =>
+  workletsResolver(request, {
+    ...options,
+    packageFilter: manifest =>
+      loadedFromSource.includes(manifest.name)
+        ? { ...manifest, main: manifest['react-native'] }
+        : manifest,
+  });
