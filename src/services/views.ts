@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { MapViewProps } from './mapView';
 
@@ -17,4 +17,6 @@ export interface Views {
   MapView: ComponentType<MapViewProps> | null;
   /** How the host pushes a screen, where the platform's way will not do. */
   stackOptions?: NativeStackNavigationOptions;
+  /** Wraps each screen, for a host that must itself hide the covered ones. */
+  screenLayout?: (props: { children: ReactElement }) => ReactElement;
 }

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { useTheme, type ColorRole } from '@app/theme';
+
+interface IconProps {
+  glyph: LucideIcon;
+  color?: ColorRole;
+  size?: number;
+}
+
+/** Decoration only: the text or button beside it carries the meaning. */
+const Icon = ({ glyph: Glyph, color = 'text', size = 20 }: IconProps) => {
+  const { colors } = useTheme();
+  return (
+    <Glyph aria-hidden color={colors[color]} size={size} style={styles.icon} />
+  );
+};
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});
+
+export default Icon;

@@ -1,0 +1,84 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useTheme } from '@app/theme';
+import IconButton from './IconButton';
+import SheetBackground from './SheetBackground';
+import Text from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open for as long as it is mounted. The `Modal` round it holds a screen
+ * reader's focus and answers Android's back button.
+ */
+const Sheet = ({ title, onClose, children }: SheetProps) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <BottomSheet
+          enablePanDownToClose
+          // Sideways drags belong to the sheet's contents, such as a slider.
+          activeOffsetY={[-8, 8]}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top + spacing.lg}
+          handleComponent={null}
+          backgroundComponent={SheetBackground}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View
+              style={[styles.content, { marginBottom: insets.bottom }]}
+              onAccessibilityEscape={onClose}
+            >
+              <View style={styles.titleLine}>
+                <Text role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('close')} onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+  },
+  title: { flex: 1, paddingHorizontal: spacing.xs },
+});
+
+export default Sheet;

@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radius, spacing, useTheme } from '@app/theme';
+import type { Action } from '@utils/action';
+import Icon from './Icon';
+import PillButton from './PillButton';
+import Text from './Text';
+
+interface StateMessageProps {
+  icon: LucideIcon;
+  title: string;
+  body?: string;
+  action?: Action;
+}
+
+/** Fills a screen that is empty, offline or failed, and says what to do next. */
+const StateMessage = ({ icon, title, body, action }: StateMessageProps) => {
+  const { colors } = useTheme();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <View style={[styles.disc, { backgroundColor: colors.primaryTint }]}>
+        <Icon glyph={icon} color="primary" size={32} />
+      </View>
+      <Text centered role="heading" variant="heading">
+        {title}
+      </Text>
+      {body !== undefined && (
+        <Text centered color="quietText">
+          {body}
+        </Text>
+      )}
+      {action && <PillButton {...action} style={styles.action} />}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xxl,
+  },
+  disc: {
+    marginBottom: spacing.sm,
+    padding: spacing.lg + spacing.xs,
+    borderRadius: radius.pill,
+  },
+  action: { marginTop: spacing.md, minWidth: 160, maxWidth: '100%' },
+});
+
+export default StateMessage;
