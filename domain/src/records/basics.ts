@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** A calendar day in Japan, as YYYY-MM-DD. */
 export type PlainDate = string;
 
@@ -13,16 +15,20 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 export const LANGUAGES = ['en', 'ja'] as const;
 export type Language = (typeof LANGUAGES)[number];
-export type Bilingual = Record<Language, string>;
+
+export const bilingualSchema = z.object({ en: z.string(), ja: z.string() });
+export type Bilingual = z.infer<typeof bilingualSchema>;
 
 export interface LatLng {
   lat: number;
   lng: number;
 }
 
-export type BoundingBox = [
-  west: number,
-  south: number,
-  east: number,
-  north: number,
-];
+/** West, south, east, north. */
+export const boundingBoxSchema = z.tuple([
+  z.number(),
+  z.number(),
+  z.number(),
+  z.number(),
+]);
+export type BoundingBox = z.infer<typeof boundingBoxSchema>;

@@ -1,32 +1,42 @@
-import type { Bilingual, BoundingBox, LatLng } from './basics.ts';
+import { z } from 'zod';
+import { bilingualSchema, boundingBoxSchema, type LatLng } from './basics.ts';
 import { cityTable } from './cityTable.ts';
 
-export interface CityFacts {
-  id: string;
-  nameEn: string;
-  nameJa: string;
-  nameKana: string;
-  prefectureEn: string;
-  prefectureJa: string;
-  centerLat: number;
-  centerLng: number;
-  /** From the 2020 census. */
-  population: number;
-}
+export const DEFAULT_CITY_ID = 'tokyo';
 
-export interface City extends CityFacts {
-  bbox: BoundingBox;
-  restaurantCount: number;
+const cityFactsSchema = z.object({
+  // It becomes part of addresses and folder names.
+  id: z.string().regex(/^[a-z0-9-]+$/),
+  nameEn: z.string(),
+  nameJa: z.string(),
+  nameKana: z.string(),
+  prefectureEn: z.string(),
+  prefectureJa: z.string(),
+  centerLat: z.number(),
+  centerLng: z.number(),
+  /** From the 2020 census. */
+  population: z.int(),
+});
+export type CityFacts = z.infer<typeof cityFactsSchema>;
+
+const citySchema = cityFactsSchema.extend({
+  bbox: boundingBoxSchema,
+  restaurantCount: z.int(),
   /** 0 until the city is first published. */
-  datasetVersion: number;
-  packSizeBytes: number;
-  packSha256: string | null;
-  packFormat: number;
+  datasetVersion: z.int(),
+  packSizeBytes: z.int(),
+  packSha256: z.string().nullable(),
+  packFormat: z.int(),
   /** The publisher's words about this data, such as that it is a sample. */
-  notice: Bilingual | null;
+  notice: bilingualSchema.nullable(),
   /** The sources of its restaurants and streets. */
-  credits: string[];
-}
+  credits: z.array(z.string()),
+});
+export type City = z.infer<typeof citySchema>;
+
+export const cityListSchema = z
+  .array(citySchema)
+  .refine(cities => cities.some(city => city.id === DEFAULT_CITY_ID));
 
 /** The covered cities, from north to south. */
 export const CITY_FACTS: readonly CityFacts[] = cityTable.map(row => ({
@@ -40,8 +50,6 @@ export const CITY_FACTS: readonly CityFacts[] = cityTable.map(row => ({
   centerLng: row[7],
   population: row[8],
 }));
-
-export const DEFAULT_CITY_ID = 'tokyo';
 
 const factsById = new Map(CITY_FACTS.map(city => [city.id, city]));
 

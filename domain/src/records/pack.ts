@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bilingualSchema, boundingBoxSchema } from './basics.ts';
 
 /** Raised when an older app could misread a pack. */
 export const PACK_FORMAT = 1;
@@ -14,8 +15,8 @@ export const packManifestSchema = z.object({
   cityId: z.string(),
   version: z.int(),
   restaurantCount: z.int(),
-  bbox: z.tuple([z.number(), z.number(), z.number(), z.number()]),
-  notice: z.object({ en: z.string(), ja: z.string() }).nullable(),
+  bbox: boundingBoxSchema,
+  notice: bilingualSchema.nullable(),
   credits: z.array(z.string()),
   /** Null when the city was published without a base map. */
   tiles: z

@@ -1,0 +1,27 @@
+import type { RootState, Runtime } from '@app/store';
+import { selectIsInForeground, selectIsOnline } from '@features/device';
+import { stopAll } from '@utils/stopAll';
+import { cityChosen } from './citiesSlice';
+import { refreshCities } from './refreshCities';
+import { selectCityHere } from './selectors';
+
+const selectCanRefresh = (state: RootState) =>
+  selectIsOnline(state) && selectIsInForeground(state);
+
+export function startCities({ store, watch }: Runtime) {
+  const refresh = () => {
+    if (selectCanRefresh(store.getState())) {
+      store.dispatch(refreshCities());
+    }
+  };
+
+  refresh();
+  return stopAll(
+    watch(selectCanRefresh, refresh),
+    watch(selectCityHere, city => {
+      if (city && store.getState().cities.chosenCityId === null) {
+        store.dispatch(cityChosen(city.id));
+      }
+    }),
+  );
+}

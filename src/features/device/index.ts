@@ -1,0 +1,16 @@
+export { default as StorageWarning } from './components/StorageWarning';
+export {
+  deviceReducer,
+  foregroundChanged,
+  selectConnection,
+  selectIsInForeground,
+  selectIsOnline,
+  selectIsStorageFailing,
+  selectNow,
+  selectPhoneLanguage,
+  selectToday,
+  storageFailed,
+  storageRecovered,
+} from './deviceSlice';
+export { startDevice } from './startDevice';
+export { deviceStrings } from './strings';

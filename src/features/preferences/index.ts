@@ -1,0 +1,2 @@
+export { useNames } from './hooks/useNames';
+export * from './preferencesSlice';
