@@ -1,0 +1,38 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { accountReducer, accountStorage } from '@features/account';
+import { citiesReducer, citiesStorage } from '@features/cities';
+import { deviceReducer } from '@features/device';
+import { filtersReducer, filtersStorage } from '@features/filters';
+import { locationReducer } from '@features/location';
+import { packsReducer, packsStorage } from '@features/packs';
+import { originReducer } from '@features/places';
+import { preferencesReducer, preferencesStorage } from '@features/preferences';
+import { reportsReducer, reportsStorage } from '@features/reports';
+import { syncReducers, syncStorages } from '@features/sync';
+import type { Storages } from './persistence';
+
+export const rootReducer = combineReducers({
+  account: accountReducer,
+  cities: citiesReducer,
+  device: deviceReducer,
+  filters: filtersReducer,
+  location: locationReducer,
+  origin: originReducer,
+  packs: packsReducer,
+  preferences: preferencesReducer,
+  reports: reportsReducer,
+  ...syncReducers,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** Only these outlive the app. The two slices that hold a position cannot be listed. */
+export const storages: Storages<Omit<RootState, 'location' | 'origin'>> = {
+  ...syncStorages,
+  account: accountStorage,
+  cities: citiesStorage,
+  filters: filtersStorage,
+  packs: packsStorage,
+  preferences: preferencesStorage,
+  reports: reportsStorage,
+};
