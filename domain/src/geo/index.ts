@@ -1,1 +1,3 @@
-export {};
+export * from './boxes.ts';
+export * from './cityArea.ts';
+export { bearingDegrees, haversineMeters, walkingMinutes } from './distance.ts';

@@ -1,1 +1,2 @@
-export {};
+export { foldText } from './fold.ts';
+export * from './searchCities.ts';
