@@ -28,6 +28,18 @@ export interface SavedPlace extends PlaceSummary {
   datasetVersion: number;
 }
 
+export interface Removal {
+  restaurantId: string;
+  removedAt: Timestamp;
+}
+
+/** All that a phone must know for its next change to beat what it has seen. */
+export interface SavedState {
+  saves: SavedPlace[];
+  removals: Removal[];
+  serverTime: Timestamp;
+}
+
 export interface MealFields {
   eatenOn: PlainDate;
   pricePaidYen: number;
@@ -38,6 +50,11 @@ export interface NewMeal extends MealFields {
   /** A UUID made on the phone, so that a repeat adds nothing. */
   id: string;
   restaurantId: string;
+}
+
+export interface MealEdit extends Partial<MealFields> {
+  /** A UUID made on the phone, so that a repeat cannot undo a later edit. */
+  editId?: string;
 }
 
 export interface MealLog
@@ -54,7 +71,13 @@ export interface Streak {
   lastDate: PlainDate | null;
 }
 
-export type BadgeCode = 'first_meal' | 'streak_7' | 'under_500' | 'five_cities';
+export const BADGE_CODES = [
+  'first_meal',
+  'streak_7',
+  'under_500',
+  'five_cities',
+] as const;
+export type BadgeCode = (typeof BADGE_CODES)[number];
 
 export interface Badge {
   code: BadgeCode;
