@@ -1,0 +1,54 @@
+import { createHash } from 'node:crypto';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+import { DatabaseAwayError, isOutage } from './DatabaseAwayError.ts';
+
+// Bounds what PostgreSQL keeps for each connection when queries vary in length.
+const MAX_STATEMENTS = 200;
+const MAX_STATEMENT_LENGTH = 4000;
+
+/**
+ * Adds two things that Kysely's driver lacks: statements are prepared once for
+ * each connection, and every outage surfaces as a `DatabaseAwayError`.
+ */
+export function preparingPool(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+
+  function nameOf(text: string) {
+    const hasRoom =
+      names.size < MAX_STATEMENTS && text.length <= MAX_STATEMENT_LENGTH;
+    if (hasRoom && !names.has(text)) {
+      names.set(text, createHash('sha1').update(text).digest('hex'));
+    }
+    return names.get(text);
+  }
+
+  function wrap(client: pg.PoolClient) {
+    let outage: DatabaseAwayError | undefined;
+    async function query(text: string, values: unknown[]) {
+      // After a timeout the connection is still busy: a rollback would wait again.
+      if (outage) {
+        throw outage;
+      }
+      // Text without values may hold several statements, which cannot be prepared.
+      const name = values.length > 0 ? nameOf(text) : undefined;
+      try {
+        return await client.query({ name, text, values });
+      } catch (error) {
+        outage = isOutage(error) ? new DatabaseAwayError(error) : undefined;
+        throw outage ?? error;
+      }
+    }
+    const release = (destroy?: boolean) => client.release(outage ?? destroy);
+    // Kysely's type also has an overload for cursors, which are not set up.
+    return { query, release } as unknown as PostgresPoolClient;
+  }
+
+  return {
+    connect: () =>
+      pool.connect().then(wrap, error => {
+        throw new DatabaseAwayError(error);
+      }),
+    end: () => pool.end(),
+  };
+}

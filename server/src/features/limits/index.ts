@@ -1,0 +1,2 @@
+export { clientNetwork } from './clientNetwork.ts';
+export { createLimiter, type Limit, type Limiter } from './limiter.ts';

@@ -1,0 +1,27 @@
+import { randomBytes } from 'node:crypto';
+import {
+  dropDatabase,
+  ensureDatabase,
+  localDatabaseUrl,
+} from '../../dev/postgres.ts';
+import { connectDatabase } from '../../server/src/database/connect.ts';
+import { migrate } from '../../server/src/database/migrate.ts';
+
+/** A database of its own on the real PostgreSQL, migrated unless told otherwise. */
+export async function createTestDatabase({ migrated = true } = {}) {
+  const url = localDatabaseUrl(
+    `cheap_eats_test_${randomBytes(6).toString('hex')}`,
+  );
+  await ensureDatabase(url);
+  const db = connectDatabase(url);
+  if (migrated) {
+    await migrate(db);
+  }
+  async function drop() {
+    await db.destroy();
+    await dropDatabase(url);
+  }
+  return { url, db, drop };
+}
+
+export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
