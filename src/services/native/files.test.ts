@@ -23,7 +23,12 @@ const native = {
     return { remove() {} };
   },
 };
-const zip = { unzip: jest.fn(), getUncompressedSize: jest.fn() };
+const zip = {
+  unzip: jest.fn(),
+  getUncompressedSize: jest.fn(),
+  addListener() {},
+  removeListeners() {},
+};
 Object.assign(NativeModules, { ReactNativeFs: native, RNZipArchive: zip });
 const { nativeFiles: files } = require('./files');
 

@@ -1,0 +1,2 @@
+export { useCityData, type CityData } from './hooks/useCityData';
+export { useCityIndexes } from './hooks/useCityIndexes';
