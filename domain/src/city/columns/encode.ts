@@ -1,0 +1,86 @@
+import type { Restaurant, Schedule, TimeSpan } from '../../records/index.ts';
+import {
+  closuresSchema,
+  COLUMN_FORMAT,
+  priceConditionSchema,
+  type CityColumns,
+} from './schema.ts';
+import { createDictionary, share } from './shared.ts';
+
+interface CityRecords {
+  cityId: string;
+  version: number;
+  restaurants: readonly Restaurant[];
+}
+
+const spanText = ({ open, close, lastOrder }: TimeSpan) =>
+  lastOrder ? `${open} ${close} ${lastOrder}` : `${open} ${close}`;
+
+function encodeSchedules(places: Schedule[]) {
+  const spans = createDictionary<string>();
+  const spanCode = (span: TimeSpan) => spans.codeOf(spanText(span));
+  const { values: distinct, codes } = share(
+    places.map(({ hours, closures, hoursNote: note, ...place }) => ({
+      periodDays: hours.map(period => period.day).join(''),
+      periodSpans: hours.map(spanCode),
+      holidayHours: place.holidayHours?.map(spanCode) ?? null,
+      holidayEveHours: place.holidayEveHours?.map(spanCode) ?? null,
+      closures: closures ? closuresSchema.parse(closures) : null,
+      hoursNote: note ? { en: note.en, ja: note.ja } : null,
+    })),
+  );
+  const schedules = {
+    periodDays: share(distinct.map(row => row.periodDays)),
+    periodSpans: distinct.map(row => row.periodSpans),
+    holidayHours: share(distinct.map(row => row.holidayHours)),
+    holidayEveHours: share(distinct.map(row => row.holidayEveHours)),
+    closures: share(distinct.map(row => row.closures)),
+    hoursNote: share(distinct.map(row => row.hoursNote)),
+  };
+  return { codes, schedules, spans: spans.values };
+}
+
+/**
+ * The same restaurants give the same bytes: rows go in id order, and nested
+ * objects pass through their schema, which fixes the order of their keys.
+ */
+export function encodeCityColumns({
+  cityId,
+  version,
+  restaurants,
+}: CityRecords): CityColumns {
+  const rows = [...restaurants].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const { codes, schedules, spans } = encodeSchedules(rows);
+  return {
+    format: COLUMN_FORMAT,
+    cityId,
+    version,
+    size: rows.length,
+    places: {
+      id: rows.map(row => row.id),
+      nameJa: rows.map(row => row.nameJa),
+      nameEn: rows.map(row => row.nameEn),
+      nameKana: rows.map(row => row.nameKana ?? null),
+      addressText: rows.map(row => row.addressText),
+      lat: rows.map(row => row.lat),
+      lng: rows.map(row => row.lng),
+      priceYen: rows.map(row => row.priceYen),
+      category: share(rows.map(row => row.category)),
+      chain: share(rows.map(row => row.chain ?? null)),
+      dishJa: share(rows.map(row => row.dishJa ?? null)),
+      dishEn: share(rows.map(row => row.dishEn ?? null)),
+      priceCondition: share(
+        rows.map(({ priceCondition }) =>
+          priceCondition ? priceConditionSchema.parse(priceCondition) : null,
+        ),
+      ),
+      priceCheckedAt: share(rows.map(row => row.priceCheckedAt)),
+      updatedAt: share(rows.map(row => row.updatedAt)),
+      mealTimes: share(rows.map(row => row.mealTimes)),
+      sample: share(rows.map(row => row.sample ?? false)),
+      schedule: codes,
+    },
+    schedules,
+    spans,
+  };
+}

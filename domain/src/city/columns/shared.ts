@@ -1,0 +1,31 @@
+/** A column of few distinct values: row `i` holds `values[codes[i]]`. */
+export interface Shared<T> {
+  values: T[];
+  codes: number[];
+}
+
+/** Numbers distinct values in the order that they are first seen. */
+export function createDictionary<T>() {
+  const values: T[] = [];
+  const known = new Map<string, number>();
+
+  function codeOf(value: T): number {
+    const key = JSON.stringify(value);
+    let code = known.get(key);
+    if (code === undefined) {
+      code = values.push(value) - 1;
+      known.set(key, code);
+    }
+    return code;
+  }
+
+  return { values, codeOf };
+}
+
+export function share<T>(column: T[]): Shared<T> {
+  const { values, codeOf } = createDictionary<T>();
+  return { values, codes: column.map(codeOf) };
+}
+
+export const valueAt = <T>({ values, codes }: Shared<T>, row: number) =>
+  values[codes[row]!]!;

@@ -1,0 +1,26 @@
+import { boxAround, haversineMeters, joinBoxes } from '../../geo/index.ts';
+import type { BoundingBox } from '../../records/index.ts';
+import type { CityIndex } from '../openCity.ts';
+import type { Pin } from './pinsInView.ts';
+
+const BUILDING_METERS = 25;
+
+export interface PinGroup {
+  /** Cheapest first. */
+  rows: number[];
+  bbox: BoundingBox;
+  /** Zooming in would hardly part them, so list them instead. */
+  sharesBuilding: boolean;
+}
+
+export function pinGroup({ columns }: CityIndex, pin: Pin): PinGroup {
+  const { lat, lng, priceYen } = columns.places;
+  const points = pin.rows.map(row => ({ lat: lat[row]!, lng: lng[row]! }));
+  return {
+    rows: [...pin.rows].sort((a, b) => priceYen[a]! - priceYen[b]! || a - b),
+    bbox: points.map(point => boxAround(point, 0)).reduce(joinBoxes),
+    sharesBuilding: points.every(
+      point => haversineMeters(pin, point) <= BUILDING_METERS,
+    ),
+  };
+}
