@@ -59,3 +59,13 @@ export function recordVersion(db: Db, row: CityVersion, snapshot: Buffer) {
       .execute();
   });
 }
+
+/** The versions that a city can go back to, newest first. */
+export const restorableVersions = (db: Db, cityId: string) =>
+  db
+    .selectFrom('city_versions')
+    .select(['version', 'created_at', 'restaurant_count', 'pack_size_bytes'])
+    .where('city_id', '=', cityId)
+    .where('snapshot', 'is not', null)
+    .orderBy('version', 'desc')
+    .execute();

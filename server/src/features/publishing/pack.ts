@@ -1,4 +1,5 @@
 import {
+  boxAround,
   PACK_ENTRIES,
   type LatLng,
   type PackManifest,
@@ -27,10 +28,9 @@ async function cutTiles({ center, places }: PackContents, source: TileSource) {
     minZoom: Math.max(source.minZoom, PACK_COVER.minZoom),
     maxZoom: Math.min(source.maxZoom, PACK_COVER.maxZoom),
   };
-  const meters = PACK_COVER.metersRoundPlaces;
   const areas = [
-    { ...center, meters: PACK_COVER.metersRoundCenter },
-    ...places.map(({ lat, lng }) => ({ lat, lng, meters })),
+    boxAround(center, PACK_COVER.metersRoundCenter),
+    ...places.map(place => boxAround(place, PACK_COVER.metersRoundPlaces)),
   ];
   const entries: Record<string, Uint8Array> = {};
   for (const address of tileCover(areas, zooms)) {

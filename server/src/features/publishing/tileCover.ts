@@ -1,25 +1,21 @@
-import type { LatLng } from '@cheap-eats/domain';
-
-const EQUATOR_METERS = 40_075_017;
+import type { BoundingBox } from '@cheap-eats/domain';
 
 export type TileAddress = [z: number, x: number, y: number];
 
-/** The ground within `meters` of a point, north to south and east to west. */
-export interface Surroundings extends LatLng {
-  meters: number;
-}
+// Web Mercator, from 0 in the west and north to 1 in the east and south.
+const worldX = (lng: number) => 0.5 + lng / 360;
+const worldY = (lat: number) =>
+  0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
 
-function tilesAtZoom(areas: Surroundings[], zoom: number): TileAddress[] {
+function tilesAtZoom(boxes: BoundingBox[], zoom: number): TileAddress[] {
   const across = 2 ** zoom;
   const cells = new Set<number>();
-  for (const { lat, lng, meters } of areas) {
-    const latitude = (lat * Math.PI) / 180;
-    const midX = (0.5 + lng / 360) * across;
-    const midY =
-      (0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI)) * across;
-    const reach = (meters / (EQUATOR_METERS * Math.cos(latitude))) * across;
-    for (let x = Math.floor(midX - reach); x <= midX + reach; x++) {
-      for (let y = Math.floor(midY - reach); y <= midY + reach; y++) {
+  for (const [west, south, east, north] of boxes) {
+    const top = Math.floor(worldY(north) * across);
+    const bottom = worldY(south) * across;
+    const right = worldX(east) * across;
+    for (let x = Math.floor(worldX(west) * across); x <= right; x++) {
+      for (let y = top; y <= bottom; y++) {
         cells.add(x * across + y);
       }
     }
@@ -29,12 +25,12 @@ function tilesAtZoom(areas: Surroundings[], zoom: number): TileAddress[] {
     .map(cell => [zoom, Math.floor(cell / across), cell % across]);
 }
 
-/** Every tile that touches one of the areas, in a fixed order. */
+/** Every tile that touches one of the boxes, in a fixed order. */
 export function tileCover(
-  areas: Surroundings[],
+  boxes: BoundingBox[],
   { minZoom, maxZoom }: { minZoom: number; maxZoom: number },
 ): TileAddress[] {
   return Array.from({ length: maxZoom - minZoom + 1 }, (_, step) =>
-    tilesAtZoom(areas, minZoom + step),
+    tilesAtZoom(boxes, minZoom + step),
   ).flat();
 }

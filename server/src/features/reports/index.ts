@@ -1,0 +1,2 @@
+export { placesToRecheck } from './recheck.ts';
+export { dismissReports, listOpenReports } from './reports.ts';
