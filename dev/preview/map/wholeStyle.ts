@@ -1,0 +1,40 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { baseStyle, type MapLayer, type MapViewProps } from '@services/mapView';
+
+export const GLYPH_PROTOCOL = 'app-glyphs';
+
+type Drawing = Pick<MapViewProps, 'mapStyle' | 'tiles' | 'overlays' | 'pins'>;
+
+const drawnFrom = (source: string, layers: MapLayer[]) =>
+  layers.map(layer => ({ ...layer, source }));
+
+/** All that is on the map as one style, from which MapLibre works out what changed. */
+export function wholeStyle({
+  mapStyle,
+  tiles,
+  overlays,
+  pins,
+}: Drawing): StyleSpecification {
+  const base = baseStyle(`${GLYPH_PROTOCOL}://glyphs`, mapStyle.background);
+  return {
+    ...base,
+    sources: {
+      ...(tiles && {
+        streets: {
+          type: 'vector',
+          tiles: [tiles.template],
+          minzoom: tiles.minZoom,
+          maxzoom: tiles.maxZoom,
+        },
+      }),
+      overlays: { type: 'geojson', data: overlays },
+      pins: { type: 'geojson', data: pins },
+    },
+    layers: [
+      ...base.layers,
+      ...drawnFrom('streets', tiles ? mapStyle.streets : []),
+      ...drawnFrom('overlays', mapStyle.overlays),
+      ...drawnFrom('pins', mapStyle.pins),
+    ],
+  };
+}
