@@ -1,0 +1,2 @@
+export { sampleCatalog } from './sampleCatalog.ts';
+export { sampleCity } from './sampleCity.ts';

@@ -1,0 +1,52 @@
+import type { LatLng } from '@cheap-eats/domain';
+import { tileCover } from '../../server/src/features/publishing/tileCover.ts';
+import type { TileSource } from '../../server/src/features/publishing/tileSource.ts';
+import type { District } from './districts.ts';
+import type { Random } from './random.ts';
+import {
+  parseStreetTile,
+  type StreetTile,
+  type TilePoint,
+} from './streetTile.ts';
+
+const ZOOM = 14;
+const TILES_ACROSS = 2 ** ZOOM;
+const RADIANS = Math.PI / 180;
+
+/** A spot on dry land beside a street close to the point, if there is one. */
+export type Streets = (near: LatLng, random: Random) => LatLng | undefined;
+
+const project = ({ lat, lng }: LatLng): TilePoint => ({
+  x: (0.5 + lng / 360) * TILES_ACROSS,
+  y: (0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)) * TILES_ACROSS,
+});
+
+const unproject = ({ x, y }: TilePoint): LatLng => ({
+  lat: Math.atan(Math.sinh((0.5 - y / TILES_ACROSS) * 2 * Math.PI)) / RADIANS,
+  lng: (x / TILES_ACROSS - 0.5) * 360,
+});
+
+export async function readStreets(
+  tileSource: TileSource,
+  districts: District[],
+): Promise<Streets> {
+  const areas = districts.map(({ center, radiusMeters }) => ({
+    ...center,
+    meters: radiusMeters,
+  }));
+  const tiles = new Map<string, StreetTile>();
+  for (const [z, x, y] of tileCover(areas, { minZoom: ZOOM, maxZoom: ZOOM })) {
+    const bytes = await tileSource.read(z, x, y);
+    if (bytes) {
+      tiles.set(`${x}/${y}`, parseStreetTile(bytes));
+    }
+  }
+
+  return (near, random) => {
+    const { x, y } = project(near);
+    const [column, row] = [Math.floor(x), Math.floor(y)];
+    const tile = tiles.get(`${column}/${row}`);
+    const door = tile?.({ x: x - column, y: y - row }, random);
+    return door && unproject({ x: column + door.x, y: row + door.y });
+  };
+}
