@@ -5,7 +5,7 @@ const VARIANT_PAIRS =
   '眞真 惠恵 瀧滝 冨富 條条 與与 驛駅 鷄鶏 靜静 會会 橫横 兒児 繩縄';
 
 const plainForms = new Map(
-  `${VARIANT_PAIRS} ゖけ ゕか ぢじ づず`
+  `${VARIANT_PAIRS} ぁあ ゖけ ゕか ぢじ づず`
     .split(' ')
     .map(pair => [pair.slice(0, -1), pair.slice(-1)]),
 );
@@ -14,9 +14,12 @@ const VARIANTS = new RegExp([...plainForms.keys()].join('|'), 'g');
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_SHIFT = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
-// Latin accents and glyph selectors. Kana's voicing marks stay: ぎふ is not きふ.
-const MARKS = /[\u0300-\u036f]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]|['’ー]/g;
-const SEPARATORS = /[\t\r -/:-@[-`{-~‐-‧、。〈-〟・]+/g;
+// Accents, glyph selectors, apostrophes and long-vowel dashes, but not the dash
+// of a house number. Kana's voicing marks stay: ぎふ is not きふ.
+const MARKS =
+  /[\u0300-\u036f]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]|['’]|[ー〜~](?!\d)/g;
+const SEPARATORS = /[\t\r!-/:-@[-`{-~‐-‧−、。〈-〟・ー]/g;
+const JAPANESE_BEFORE_LATIN = /[ぁ-鿿](?=[a-z])/g;
 
 /** Folds each line of a text. Punctuation becomes a space. */
 export const foldLines = (text: string) =>
@@ -29,6 +32,9 @@ export const foldLines = (text: string) =>
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_SHIFT),
     )
     .replace(VARIANTS, variant => plainForms.get(variant) ?? variant)
+    // Always a long vowel, so that うどん is no part of ぎゅうどん.
+    .replaceAll('ゅう', 'ゅ')
+    .replace(JAPANESE_BEFORE_LATIN, '$& ')
     .replace(SEPARATORS, ' ');
 
 /**
@@ -36,7 +42,7 @@ export const foldLines = (text: string) =>
  * variant kanji or punctuation. For comparing, never for showing.
  */
 export const foldText = (text: string) =>
-  foldLines(text.replace(/\s+/g, ' ')).trim();
+  foldLines(text).replace(/\s+/g, ' ').trim();
 
 const LONG_VOWELS =
   /([おこごそぞとどのほぼぽもよょろ])[うお]|([くぐすずつぬふぶぷむゆゅる])う|(o)[ou]|(u)u/g;

@@ -1,26 +1,33 @@
 import { toHiragana, toRomaji } from 'wanakana';
 import { foldText, shortenVowels } from './fold.ts';
 
-const LATIN = /^[a-z]+$/;
 const KANA = /^[ぁ-ゖ]+$/;
 const VOWELS = ['a', 'i', 'u', 'e', 'o'];
 
-/** Half-typed romaji stands for every syllable that it could become. */
-function kanaFor(romaji: string): string[] {
-  const endings = /[aiueon]$/.test(romaji) ? [''] : VOWELS;
+/** A half-typed syllable stands for every one that it could become. */
+function readingsOf(word: string): string[] {
+  const typed = word.replace(/m(?=[bmp])/g, 'n');
+  const endings = /[b-df-hj-mp-tv-z]$/.test(typed) ? VOWELS : [''];
   return endings
-    .map(ending => toHiragana(romaji.replace(/m(?=[bmp])/g, 'n') + ending))
-    .filter(kana => KANA.test(kana));
+    .map(ending => foldText(toHiragana(typed + ending)))
+    .filter(reading => KANA.test(reading));
 }
 
+/** Both Shinbashi and Shimbashi are in use. */
+function romanize(reading: string): string[] {
+  const romaji = foldText(toRomaji(reading));
+  return [romaji, romaji.replace(/n(?=[bmp])/g, 'm')];
+}
+
+/** Latin matches only from a word's start, or "udon" would find every gyudon. */
+const anchor = (text: string) => (/^[a-z]/.test(text) ? ` ${text}` : text);
+
 function spellingsOf(word: string): string[] {
-  const readings = LATIN.test(word)
-    ? kanaFor(word)
-    : [word].filter(text => KANA.test(text));
-  const written = [word, ...readings, ...readings.map(kana => toRomaji(kana))];
+  const readings = readingsOf(word);
+  const written = [word, ...readings, ...readings.flatMap(romanize)];
   const spellings = new Set([...written, ...written.map(shortenVowels)]);
-  // Latin matches only from a word's start, or "udon" would find every gyudon.
-  return [...spellings].map(text => (/^[a-z]/.test(text) ? ` ${text}` : text));
+  // A lone っ has no romaji, and an empty spelling would match everything.
+  return [...spellings].filter(Boolean).map(anchor);
 }
 
 /**

@@ -23,9 +23,12 @@ function toTextList(texts: Texts, fold: (lines: string) => string): TextList {
 /** For written Japanese, where the う of まるとうどん starts a word. */
 export const writtenList = (texts: Texts) => toTextList(texts, foldLines);
 
-/** For readings and English, where long vowels come and go. */
+/** "Nishi-Ginza" is found both as one word and from its second. */
+const joinHyphens = (text: string) => text.replace(/-([^\s-]+)/g, '$1 $1');
+
+/** For readings and English, where long vowels and hyphens come and go. */
 export const spokenList = (texts: Texts) =>
-  toTextList(texts, lines => shortenVowels(foldLines(lines)));
+  toTextList(texts, lines => shortenVowels(foldLines(joinHyphens(lines))));
 
 /** For each text, 1 if it holds any of the spellings. */
 export function textsHolding(
