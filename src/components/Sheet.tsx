@@ -8,19 +8,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@app/theme';
 import IconButton from './IconButton';
 import SheetBackground from './SheetBackground';
+import SheetFooter, { SheetFooterContent } from './SheetFooter';
 import Text from './Text';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /**
  * Open for as long as it is mounted. The `Modal` round it holds a screen
  * reader's focus and answers Android's back button.
  */
-const Sheet = ({ title, onClose, children }: SheetProps) => {
+const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -39,33 +42,33 @@ const Sheet = ({ title, onClose, children }: SheetProps) => {
           onPress={onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
-        <BottomSheet
-          enablePanDownToClose
-          // Sideways drags belong to the sheet's contents, such as a slider.
-          activeOffsetY={[-8, 8]}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={insets.top + spacing.lg}
-          handleComponent={null}
-          backgroundComponent={SheetBackground}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View
-              style={[styles.content, { marginBottom: insets.bottom }]}
-              onAccessibilityEscape={onClose}
-            >
-              <View style={styles.titleLine}>
-                <Text role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon={X} label={t('close')} onPress={onClose} />
+        <SheetFooterContent value={footer}>
+          <BottomSheet
+            enablePanDownToClose
+            // Sideways drags belong to the sheet's contents, such as a slider.
+            activeOffsetY={[-8, 8]}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={insets.top + spacing.lg}
+            handleComponent={null}
+            backgroundComponent={SheetBackground}
+            footerComponent={SheetFooter}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView enableFooterMarginAdjustment>
+              <View style={styles.content} onAccessibilityEscape={onClose}>
+                <View style={styles.titleLine}>
+                  <Text role="heading" variant="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                  <IconButton icon={X} label={t('close')} onPress={onClose} />
+                </View>
+                {children}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetFooterContent>
       </GestureHandlerRootView>
     </Modal>
   );

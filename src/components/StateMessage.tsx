@@ -1,12 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { radius, spacing, useTheme } from '@app/theme';
 import type { Action } from '@utils/action';
 import Icon from './Icon';
 import PillButton from './PillButton';
 import Text from './Text';
 
-interface StateMessageProps {
+interface StateMessageProps extends Pick<ScrollViewProps, 'refreshControl'> {
   icon: LucideIcon;
   title: string;
   body?: string;
@@ -14,10 +19,17 @@ interface StateMessageProps {
 }
 
 /** Fills a screen that is empty, offline or failed, and says what to do next. */
-const StateMessage = ({ icon, title, body, action }: StateMessageProps) => {
+const StateMessage = ({
+  icon,
+  title,
+  body,
+  action,
+  refreshControl,
+}: StateMessageProps) => {
   const { colors } = useTheme();
   return (
     <ScrollView
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

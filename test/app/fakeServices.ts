@@ -9,7 +9,10 @@ import {
   createMemoryKeyValueStore,
   createMemorySecretStore,
 } from './fakes/fakeDevice.ts';
-import { createMemoryAccountApi } from './fakes/memoryAccountApi.ts';
+import {
+  createMemoryAccountApi,
+  createMemoryAccountServer,
+} from './fakes/memoryAccountApi.ts';
 import { createMemoryCatalogApi } from './fakes/memoryCatalogApi.ts';
 import { createMemoryFiles } from './fakes/memoryFiles.ts';
 
@@ -29,6 +32,7 @@ export function createFakeServices({
   now = '2027-01-07T12:00:00+09:00',
   language = 'en',
 }: FakePhone = {}) {
+  const clock = createFakeClock(now);
   const connection = createFakeConnection(connectionState);
   const catalogApi = createMemoryCatalogApi(connection.isOffline);
   for (const cityId of new Set(restaurants.map(place => place.cityId))) {
@@ -37,15 +41,17 @@ export function createFakeServices({
       restaurants.filter(place => place.cityId === cityId),
     );
   }
+  const accountServer = createMemoryAccountServer(clock.now);
+  accountServer.addPlaces(restaurants);
   return {
     catalogApi,
-    accountApi: createMemoryAccountApi(),
+    accountApi: createMemoryAccountApi(accountServer),
     keyValueStore: createMemoryKeyValueStore(),
     secretStore: createMemorySecretStore(),
     files: createMemoryFiles(),
     location: createFakeLocation(position),
     connection,
-    clock: createFakeClock(now),
+    clock,
     links: {
       open: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),

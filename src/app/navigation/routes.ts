@@ -41,7 +41,7 @@ export type StackRoutes = {
   DataSources: undefined;
   Privacy: undefined;
   SignIn: { next?: AfterSignIn } | undefined;
-  SignInCode: { email: string; next?: AfterSignIn };
+  SignInCode: { email: string };
   MealPlacePicker: undefined;
   MealForm: NamedPlace | { mealId: string };
   Badges: undefined;

@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { accountReducer, accountStorage } from '@features/account';
+import { browseReducer } from '@features/browse';
 import { citiesReducer, citiesStorage } from '@features/cities';
 import { deviceReducer } from '@features/device';
 import { filtersReducer, filtersStorage } from '@features/filters';
@@ -13,6 +14,7 @@ import type { Storages } from './persistence';
 
 export const rootReducer = combineReducers({
   account: accountReducer,
+  browse: browseReducer,
   cities: citiesReducer,
   device: deviceReducer,
   filters: filtersReducer,

@@ -17,6 +17,7 @@ const textStyle = (fontFamily: string, size: number, lineHeight: number) => ({
 export const typography = {
   display: textStyle(fonts.heading, 34, 42),
   title: textStyle(fonts.heading, 25, 32),
+  price: textStyle(fonts.heading, 23, 26),
   heading: textStyle(fonts.heading, 20, 26),
   body: textStyle(fonts.regular, 15, 22),
   bodyStrong: textStyle(fonts.strong, 16, 22),

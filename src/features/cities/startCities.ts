@@ -1,9 +1,13 @@
 import type { RootState, Runtime } from '@app/store';
-import { selectIsInForeground, selectIsOnline } from '@features/device';
+import {
+  selectIsInForeground,
+  selectIsOnline,
+  selectNow,
+} from '@features/device';
 import { stopAll } from '@utils/stopAll';
 import { cityChosen } from './citiesSlice';
 import { refreshCities } from './refreshCities';
-import { selectCityHere } from './selectors';
+import { selectCityHere, selectCityListStatus } from './selectors';
 
 const selectCanRefresh = (state: RootState) =>
   selectIsOnline(state) && selectIsInForeground(state);
@@ -18,6 +22,11 @@ export function startCities({ store, watch }: Runtime) {
   refresh();
   return stopAll(
     watch(selectCanRefresh, refresh),
+    watch(selectNow, () => {
+      if (selectCityListStatus(store.getState()) === 'failed') {
+        refresh();
+      }
+    }),
     watch(selectCityHere, city => {
       if (city && store.getState().cities.chosenCityId === null) {
         store.dispatch(cityChosen(city.id));

@@ -1,5 +1,6 @@
 export { default as StorageWarning } from './components/StorageWarning';
 export {
+  clockTicked,
   deviceReducer,
   foregroundChanged,
   selectConnection,

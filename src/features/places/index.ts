@@ -1,0 +1,10 @@
+export { default as CategoryIcon } from './components/CategoryIcon';
+export { default as PlaceRow } from './components/PlaceRow';
+export { default as Price } from './components/Price';
+export { default as SampleTag } from './components/SampleTag';
+export { describeCondition } from './describeCondition';
+export { useDish } from './hooks/useDish';
+export { useOpening } from './hooks/useOpening';
+export { useWalk, type Walk } from './hooks/useWalk';
+export * from './originSlice';
+export { placesStrings } from './strings';
