@@ -1,0 +1,2 @@
+export { default as ListScreen } from './screens/ListScreen';
+export { listStrings } from './strings';
