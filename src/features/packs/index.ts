@@ -11,6 +11,7 @@ export {
   selectBytesUsed,
   selectInstalledPack,
   selectInstalledPacks,
+  selectPacksIn,
   selectRetryMoment,
 } from './selectors';
 export { startPacks } from './startPacks';

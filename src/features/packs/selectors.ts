@@ -17,10 +17,12 @@ export const selectTransfers = (state: RootState) => state.packs.transfers;
 export const selectTransfer = (state: RootState, cityId: string) =>
   state.packs.transfers[cityId];
 
+export const selectPacksIn = (state: RootState, root: FileRoot) =>
+  Object.values(selectInstalledPacks(state)).filter(pack => pack.root === root);
+
 /** A cached pack also holds on to its archive. */
 export const selectBytesUsed = (state: RootState, root: FileRoot) =>
-  Object.values(selectInstalledPacks(state))
-    .filter(pack => pack.root === root)
+  selectPacksIn(state, root)
     .map(
       ({ unpackedBytes, release }) =>
         unpackedBytes + (root === 'cache' ? release.sizeBytes : 0),
