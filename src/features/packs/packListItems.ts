@@ -5,25 +5,33 @@ export type PackListItem =
   | { kind: 'title'; key: string; title: string }
   | { kind: 'city'; key: string; city: City; first: boolean; last: boolean };
 
-/** A city on the phone is in two sections, so that its row stays under the thumb that tapped it. */
-export const cityRows = (section: string, cities: readonly City[]) =>
+export const cityRows = (sectionKey: string, cities: readonly City[]) =>
   cities.map((city, position): PackListItem => ({
     kind: 'city',
-    key: `${section}/${city.id}`,
+    key: `${sectionKey}/${city.id}`,
     city,
     first: position === 0,
     last: position === cities.length - 1,
   }));
 
-export function prefectureSections(
+export const section = (
+  key: string,
+  title: string,
+  cities: readonly City[],
+): PackListItem[] =>
+  cities.length > 0
+    ? [{ kind: 'title', key, title }, ...cityRows(key, cities)]
+    : [];
+
+/** Downloaded cities are here too, so that a row stays under the thumb that tapped it. */
+export const prefectureSections = (
   cities: readonly City[],
   prefectureOf: (city: City) => string,
-): PackListItem[] {
-  return [...new Set(cities.map(prefectureOf))].flatMap(title => [
-    { kind: 'title', key: title, title },
-    ...cityRows(
-      title,
-      cities.filter(city => prefectureOf(city) === title),
+) =>
+  [...new Set(cities.map(prefectureOf))].flatMap(name =>
+    section(
+      name,
+      name,
+      cities.filter(city => prefectureOf(city) === name),
     ),
-  ]);
-}
+  );

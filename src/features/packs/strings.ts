@@ -1,6 +1,7 @@
 const en = {
   title: 'Offline cities',
   search: 'Search cities',
+  currentCity: 'On the map now',
   onThisPhone: 'On this phone · {{size}}',
   intro: {
     title: 'Eat well with no signal',
@@ -78,6 +79,7 @@ const en = {
 const ja: typeof en = {
   title: 'オフラインの都市',
   search: '都市を検索',
+  currentCity: '表示中の都市',
   onThisPhone: 'この端末に保存済み · {{size}}',
   intro: {
     title: '電波がなくても探せます',

@@ -3,17 +3,20 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import type { RootState } from '@app/store';
-import { selectCities } from '@features/cities';
+import { selectCities, selectCurrentCity } from '@features/cities';
 import { useLanguage } from '@hooks/useLanguage';
 import { useAppSelector } from '@hooks/useStore';
 import { formatSize } from '../formatSize';
+import { selectOfflinePack } from '../offlinePack';
 import {
   cityRows,
   prefectureSections,
+  section,
   type PackListItem,
 } from '../packListItems';
-import { selectOfflinePack } from '../offlinePack';
 import { selectBytesUsed } from '../selectors';
+
+const INTRO: PackListItem = { kind: 'intro', key: 'intro' };
 
 const selectCitiesOnPhone = (state: RootState) =>
   selectCities(state).filter(
@@ -24,22 +27,23 @@ export function usePackListItems(query: string): PackListItem[] {
   const { t } = useTranslation('packs');
   const language = useLanguage();
   const cities = useAppSelector(selectCities);
+  const current = useAppSelector(selectCurrentCity);
   const onPhone = useAppSelector(selectCitiesOnPhone, shallowEqual);
   const bytes = useAppSelector(state => selectBytesUsed(state, 'kept'));
-  const title = t('onThisPhone', { size: formatSize(bytes) });
 
   return useMemo(() => {
     if (query !== '') {
       return cityRows('found', searchCities(cities, query));
     }
+    const size = formatSize(bytes);
+    const suggested = onPhone.includes(current) ? [] : [current];
     return [
-      onPhone.length > 0
-        ? { kind: 'title', key: 'phone', title }
-        : { kind: 'intro', key: 'intro' },
-      ...cityRows('phone', onPhone),
+      ...(onPhone.length === 0 ? [INTRO] : []),
+      ...section('phone', t('onThisPhone', { size }), onPhone),
+      ...section('current', t('currentCity'), suggested),
       ...prefectureSections(cities, city =>
         language === 'ja' ? city.prefectureJa : city.prefectureEn,
       ),
     ];
-  }, [cities, language, onPhone, query, title]);
+  }, [t, language, cities, current, onPhone, bytes, query]);
 }
