@@ -1,4 +1,4 @@
-import type { LatLng } from '@cheap-eats/domain';
+import { boxAround, type LatLng } from '@cheap-eats/domain';
 import { tileCover } from '../../server/src/features/publishing/tileCover.ts';
 import type { TileSource } from '../../server/src/features/publishing/tileSource.ts';
 import type { District } from './districts.ts';
@@ -30,10 +30,9 @@ export async function readStreets(
   tileSource: TileSource,
   districts: District[],
 ): Promise<Streets> {
-  const areas = districts.map(({ center, radiusMeters }) => ({
-    ...center,
-    meters: radiusMeters,
-  }));
+  const areas = districts.map(({ center, radiusMeters }) =>
+    boxAround(center, radiusMeters),
+  );
   const tiles = new Map<string, StreetTile>();
   for (const [z, x, y] of tileCover(areas, { minZoom: ZOOM, maxZoom: ZOOM })) {
     const bytes = await tileSource.read(z, x, y);
