@@ -5,7 +5,7 @@ import FieldError from './FieldError';
 import Text from './Text';
 
 // `maxLength` is left out because it interrupts a Japanese keyboard's conversion.
-interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   value: string;
   error?: string;

@@ -10,6 +10,12 @@ export const formatCount = (count: number) => grouped.format(count);
 
 export const formatYen = (yen: number) => `¥${formatCount(yen)}`;
 
+/** Joins the parts that are present. */
+export const joinParts = (
+  parts: (string | false | undefined)[],
+  separator = ' · ',
+) => parts.filter(Boolean).join(separator);
+
 /** To the nearest 10 m: "240 m", "1.24 km". */
 export function formatDistance(meters: number): string {
   const tens = Math.round(meters / 10);

@@ -9,7 +9,7 @@ function describeDays(days: Weekday[], t: TFunction<'places'>): string {
       return t('condition.weekends');
     default:
       return days
-        .map(day => t(`weekday.${day}`))
+        .map(day => t(`weekday.day${day}`))
         .join(t('condition.choiceSeparator'));
   }
 }

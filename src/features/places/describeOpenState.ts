@@ -26,7 +26,10 @@ export function describeOpenState(
 ): string {
   const onItsDay = ({ date, time, daysAhead }: Upcoming) =>
     daysAhead <= 1
-      ? t('open.onWeekday', { weekday: t(`weekday.${weekdayOf(date)}`), time })
+      ? t('open.onWeekday', {
+          weekday: t(`weekday.day${weekdayOf(date)}`),
+          time,
+        })
       : formatDate(date, 'day', language);
 
   switch (state.kind) {

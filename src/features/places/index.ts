@@ -1,4 +1,5 @@
 export { default as CategoryIcon } from './components/CategoryIcon';
+export { default as PlaceNameCard } from './components/PlaceNameCard';
 export { default as PlaceRow } from './components/PlaceRow';
 export { default as Price } from './components/Price';
 export { default as SampleTag } from './components/SampleTag';

@@ -10,6 +10,7 @@ import type { ColorRole } from '@app/theme';
 import { selectCurrentCityId } from '@features/cities';
 import { useNames } from '@features/preferences';
 import { useAppSelector } from '@hooks/useStore';
+import { joinParts } from '@utils/format';
 import { describeCondition } from '../describeCondition';
 import { useDish } from './useDish';
 import { useOpening } from './useOpening';
@@ -25,10 +26,6 @@ export interface PlaceLineOptions {
 
 const NO_SCHEDULE: Schedule = { hours: [] };
 const NO_NAMES = { nameEn: '', nameJa: '' };
-
-type Part = string | false | undefined;
-const joined = (parts: Part[], separator = ' · ') =>
-  parts.filter(Boolean).join(separator);
 
 /** Everything that a row says about a place, to the eye and to a screen reader. */
 export function usePlaceLines({
@@ -50,7 +47,9 @@ export function usePlaceLines({
   const state = isLive ? opening.label : status;
   const stateColor: ColorRole = isLive ? opening.color : 'warning';
   const cautions = isLive ? opening.cautions : [];
-  const dish = showDish ? joined([dishNames.primary, dishNames.secondary]) : '';
+  const dish = showDish
+    ? joinParts([dishNames.primary, dishNames.secondary])
+    : '';
   const condition =
     restaurant?.priceCondition &&
     describeCondition(restaurant.priceCondition, t);
@@ -60,7 +59,7 @@ export function usePlaceLines({
     walk.distance,
   ];
 
-  const sentence = joined(
+  const sentence = joinParts(
     [
       names.primary,
       names.secondary,
@@ -75,7 +74,7 @@ export function usePlaceLines({
     ],
     t('listSeparator'),
   );
-  const facts = joined([...whereabouts, walk.time?.short]);
+  const facts = joinParts([...whereabouts, walk.time?.short]);
   return {
     names,
     dish,

@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Gradient from './Gradient';
+
+interface PageScrollProps {
+  children: ReactNode;
+}
+
+/** Scrolls a page together with its header, and keeps the white status bar readable. */
+const PageScroll = ({ children }: PageScrollProps) => {
+  const { top } = useSafeAreaInsets();
+  const [isAtTop, setAtTop] = useState(true);
+  return (
+    <>
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setAtTop(nativeEvent.contentOffset.y <= 0)
+        }
+      >
+        {children}
+      </ScrollView>
+      {!isAtTop && (
+        <Gradient tone="header" style={[styles.shade, { height: top }]} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  shade: { position: 'absolute', top: 0, left: 0, right: 0 },
+});
+
+export default PageScroll;

@@ -1,0 +1,3 @@
+export { default as LargeCardScreen } from './screens/LargeCardScreen';
+export { default as RestaurantScreen } from './screens/RestaurantScreen';
+export { restaurantStrings } from './strings';
