@@ -11,7 +11,10 @@ import Icon from './Icon';
 import PillButton from './PillButton';
 import Text from './Text';
 
-interface StateMessageProps extends Pick<ScrollViewProps, 'refreshControl'> {
+export interface StateMessageProps extends Pick<
+  ScrollViewProps,
+  'refreshControl'
+> {
   icon: LucideIcon;
   title: string;
   body?: string;

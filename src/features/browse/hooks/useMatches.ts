@@ -49,3 +49,5 @@ export function useMatches() {
   const index = data.status === 'ready' ? data.index : null;
   return { data, ...answer(index, useAppSelector(selectQuery)) };
 }
+
+export type Matches = ReturnType<typeof useMatches>;
