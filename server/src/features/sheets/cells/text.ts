@@ -1,0 +1,52 @@
+import { quote, refuse } from '../problems.ts';
+
+const MAX_CELL_LENGTH = 4000;
+const MAX_LINE_LENGTH = 300;
+
+const UNTIDY =
+  /[\p{Cc}\p{Cf}\p{Cs}\p{M}\u00a0\u2000-\u200a\u202f\ufffd-\uffff]/u;
+const DAMAGED = /(?![\t\r\n])[\p{Cc}\p{Cs}\ufffd-\uffff]/u;
+const DASHES_ONLY = /^[-‐–—―−ー－]+$/;
+
+/** A cell's text, or '' where it is empty or struck out with a dash. */
+export function cellText(value: unknown): string {
+  // A spreadsheet's dates have no time zone; the reader hands them over as UTC.
+  if (value instanceof Date)
+    return value.toJSON()?.slice(0, 19) ?? refuse('is not a real date');
+  if (typeof value === 'object' && value !== null) {
+    refuse(`must be text or a number, not ${quote(JSON.stringify(value))}`);
+  }
+  const typed = String(value ?? '');
+  limitLength(typed, MAX_CELL_LENGTH);
+  const text = (UNTIDY.test(typed) ? tidy(typed) : typed).trim();
+  return DASHES_ONLY.test(text) ? '' : text;
+}
+
+export function oneLine(text: string): string {
+  limitLength(text, MAX_LINE_LENGTH);
+  return text.replace(/ *[\t\r\n]\s*/g, ' ');
+}
+
+/** Full-width letters and digits, and half-width kana, in their usual width. */
+export const usualWidth = (text: string) => text.normalize('NFKC');
+
+function limitLength(text: string, limit: number): void {
+  if (text.length > limit) refuse(`is longer than ${limit} characters`);
+}
+
+function tidy(text: string): string {
+  const damage = DAMAGED.exec(text)?.[0];
+  if (damage) {
+    const code = damage
+      .charCodeAt(0)
+      .toString(16)
+      .toUpperCase()
+      .padStart(4, '0');
+    refuse(`holds a control or damaged character (U+${code}): type it again`);
+  }
+  // Only marks are composed: NFC on all of a name would replace old forms of kanji.
+  return text
+    .replace(/[\u200b\ufeff\p{Bidi_Control}]/gu, '')
+    .replace(/[\u00a0\u2000-\u200a\u202f]/g, ' ')
+    .replace(/\P{M}\p{M}+/gu, letter => letter.normalize('NFC'));
+}

@@ -1,0 +1,102 @@
+import { writeCondition } from '../cells/condition.ts';
+import { writeSchedule } from '../hours/writeSchedule.ts';
+import { type ChainMenu, inheritedFields, type Listing } from '../menus.ts';
+import { type Columns, type Line, writeTable } from './writeTable.ts';
+
+const OFFER_COLUMNS: Columns = [
+  ['nameEn', 28],
+  ['category', 11],
+  ['priceYen', 9],
+  ['priceCheckedAt', 15],
+  ['dishJa', 20],
+  ['dishEn', 20],
+  ['priceCondition', 20],
+];
+
+const PLACE_COLUMNS: Columns = [
+  ['id', 20],
+  ['cityId', 12],
+  ['chain', 14],
+  ['nameJa', 28],
+  ['nameKana', 20],
+  ...OFFER_COLUMNS,
+  ['hours', 48],
+  ['closedDays', 20],
+  ['hoursNoteJa', 20],
+  ['hoursNoteEn', 20],
+  ['addressText', 36],
+  ['lat', 11],
+  ['lng', 11],
+  ['updatedAt', 22],
+  ['sample', 8],
+];
+
+const MENU_COLUMNS: Columns = [
+  ['chain', 20],
+  ['prefecture', 11],
+  ...OFFER_COLUMNS,
+];
+
+/** Writes .xlsx or .csv. What a branch inherits is left empty, so that it goes on inheriting. */
+export const writeCatalogFile = (path: string, listings: readonly Listing[]) =>
+  writeTable(path, PLACE_COLUMNS, listings.map(placeLine));
+
+export const writeMenuFile = (path: string, menus: readonly ChainMenu[]) =>
+  writeTable(path, MENU_COLUMNS, menus.map(menuLine));
+
+function offerLine(offer: Omit<ChainMenu, 'chain' | 'prefecture'>): Line {
+  const { nameEn, category, priceYen, dishJa, dishEn, priceCondition } = offer;
+  return {
+    nameEn,
+    category,
+    priceYen,
+    priceCheckedAt: new Date(offer.priceCheckedAt),
+    dishJa,
+    dishEn,
+    priceCondition: priceCondition && writeCondition(priceCondition),
+  };
+}
+
+const menuLine = (menu: ChainMenu): Line => ({
+  chain: menu.chain,
+  prefecture: menu.prefecture ?? undefined,
+  ...offerLine(menu),
+});
+
+function placeLine({ restaurant, inherits }: Listing): Line {
+  const {
+    id,
+    cityId,
+    chain,
+    nameJa,
+    nameKana,
+    addressText,
+    lat,
+    lng,
+    updatedAt,
+  } = restaurant;
+  const line: Line = {
+    ...{
+      id,
+      cityId,
+      chain,
+      nameJa,
+      nameKana,
+      addressText,
+      lat,
+      lng,
+      updatedAt,
+    },
+    ...offerLine(restaurant),
+    ...writeSchedule(restaurant),
+    hoursNoteJa: restaurant.hoursNote?.ja,
+    hoursNoteEn: restaurant.hoursNote?.en,
+    sample: restaurant.sample && 'yes',
+  };
+  if (chain) {
+    line.dishJa ??= 'none';
+    line.priceCondition ??= 'none';
+  }
+  for (const field of inheritedFields(inherits)) line[field] = undefined;
+  return line;
+}

@@ -1,0 +1,24 @@
+import { refuse } from '../problems.ts';
+import { decodeText } from './decodeText.ts';
+import { limitRows } from './limits.ts';
+
+export const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** A list of records, a single record, or `{"restaurants": [...]}`. */
+export function readJson(bytes: Uint8Array): unknown[] {
+  const json = parseJson([...decodeText(bytes)].join(''));
+  const content = isRecord(json) ? (json.restaurants ?? json) : json;
+  const records: unknown[] = Array.isArray(content) ? content : [content];
+  limitRows(records.length);
+  return records;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
+    return refuse(`is not valid JSON: ${error.message}`);
+  }
+}

@@ -1,0 +1,67 @@
+import { readFile, stat } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { Refusal, refuse } from '../problems.ts';
+import { type Layout, planLayout } from '../rows/layout.ts';
+import { Row } from '../rows/Row.ts';
+import { type RowSink, SheetReader } from '../rows/SheetReader.ts';
+import { limitBytes } from './limits.ts';
+import { readDelimited } from './readDelimited.ts';
+import { isRecord, readJson } from './readJson.ts';
+import { readWorkbook } from './readWorkbook.ts';
+
+const WORKBOOK_ENDINGS = ['.xlsx', '.xlsm', '.xls', '.ods', '.numbers'];
+const NO_HEADINGS =
+  'has no row of headings, such as 店名, 緯度, 経度 and 価格: add one, or map yours with --column "heading=field"';
+
+/** Hands each row of a file to `sink`. Throws a refusal of the whole file. */
+export async function readRows(path: string, sink: RowSink): Promise<void> {
+  const bytes = await readBytes(path);
+  if (bytes.length === 0) refuse('is empty');
+
+  const ending = extname(path).toLowerCase();
+  if (ending === '.json') return addRecords(path, readJson(bytes), sink);
+  if (WORKBOOK_ENDINGS.includes(ending)) return addWorkbook(path, bytes, sink);
+
+  const sheet = new SheetReader(path, sink);
+  await readDelimited(bytes, sheet);
+  if (!sheet.finish()) refuse(NO_HEADINGS);
+}
+
+async function readBytes(path: string): Promise<Uint8Array> {
+  try {
+    limitBytes((await stat(path)).size, 'on disk');
+    return await readFile(path);
+  } catch (error) {
+    if (error instanceof Refusal || !(error instanceof Error)) throw error;
+    return refuse(`cannot be read (${error.message})`);
+  }
+}
+
+async function addWorkbook(path: string, bytes: Uint8Array, sink: RowSink) {
+  const worksheets = (await readWorkbook(bytes)).filter(
+    ({ data }) => data.length > 0,
+  );
+  const skipped: string[] = [];
+  for (const { sheet: name, data } of worksheets) {
+    const file = worksheets.length > 1 ? `${path} [${name}]` : path;
+    const sheet = new SheetReader(file, sink);
+    data.forEach(cells => sheet.add(cells));
+    if (!sheet.finish()) skipped.push(file);
+  }
+  if (skipped.length === worksheets.length) refuse(NO_HEADINGS);
+  for (const file of skipped) {
+    sink.notices.push({ file, cause: 'skipped: it has no known headings' });
+  }
+}
+
+function addRecords(file: string, records: unknown[], sink: RowSink): void {
+  const layouts = new Map<string, Layout>();
+  records.forEach((value, index) => {
+    const record = isRecord(value) ? value : {};
+    const keys = Object.keys(record);
+    const shape = JSON.stringify(keys);
+    const layout = layouts.get(shape) ?? planLayout(file, keys, sink.overrides);
+    layouts.set(shape, layout);
+    sink.add(new Row(layout, index + 1, Object.values(record)));
+  });
+}

@@ -1,0 +1,57 @@
+import { usualWidth } from '../../cells/text.ts';
+import { HOURS_WORDS, notUnderstood, tokenize } from '../words/tokenize.ts';
+import type { Kind, Token } from '../words/tokens.ts';
+
+export class TokenStream {
+  position = 0;
+  private readonly cell: string;
+  private readonly tokens: Token[];
+
+  constructor(typed: string, words = HOURS_WORDS) {
+    this.cell = usualWidth(typed);
+    this.tokens = tokenize(this.cell, words);
+  }
+
+  get done(): boolean {
+    return this.position >= this.tokens.length;
+  }
+
+  peek(ahead = 0): Token | undefined {
+    return this.tokens[this.position + ahead];
+  }
+
+  /** Whether these kinds come next, in this order. */
+  sees(...kinds: Kind[]): boolean {
+    return kinds.every((kind, ahead) => this.peek(ahead)?.kind === kind);
+  }
+
+  take<K extends Kind>(kind: K): Token<K> | undefined {
+    return this.sees(kind)
+      ? (this.tokens[this.position++] as Token<K>)
+      : undefined;
+  }
+
+  /** Passes any run of these kinds. */
+  skip(...kinds: Kind[]): void {
+    while (kinds.some(kind => this.sees(kind))) this.position += 1;
+  }
+
+  /** Goes back to where it was if `parse` finds nothing. */
+  attempt<T>(parse: (tokens: TokenStream) => T | undefined): T | undefined {
+    const start = this.position;
+    const result = parse(this);
+    if (result === undefined) this.position = start;
+    return result;
+  }
+
+  textSince(position: number): string {
+    return this.cell
+      .slice(this.tokens[position]?.start, this.peek()?.start)
+      .trim();
+  }
+
+  /** Refuses the cell from `position` on. */
+  fail(position = this.position): never {
+    notUnderstood(this.cell.slice(this.tokens[position]?.start));
+  }
+}

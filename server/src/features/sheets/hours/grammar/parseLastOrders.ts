@@ -1,0 +1,54 @@
+import type { Time } from '../words/tokens.ts';
+import { parseTime, type Timing } from './parseTimes.ts';
+import type { TokenStream } from './TokenStream.ts';
+
+/**
+ * A run of last orders in any wording: "L.O.21:30", "21:30 LO",
+ * "料理L.O. 22:00 ドリンクL.O. 22:30", "LO 閉店30分前". Those for drinks are passed over.
+ */
+export function parseLastOrders(tokens: TokenStream): Timing | undefined {
+  // A lone time in brackets after the hours is a last order too.
+  let announced = tokens.peek(-1)?.kind === '(' && tokens.sees('time', ')');
+  let forDrinks = false;
+  let found = false;
+  const times: Time[] = [];
+
+  while (!tokens.done) {
+    if (tokens.take('lastOrder')) announced = true;
+    else if (tokens.take('food')) forDrinks = false;
+    else if (tokens.take('drink')) forDrinks = true;
+    else if (tokens.sees('time') && !tokens.sees('time', 'to')) {
+      const time = parseTime(tokens);
+      if (time && !forDrinks && !takeDrinksRemark(tokens)) times.push(time);
+      tokens.take('until');
+      found = true;
+    } else if (!announced || !tokens.take('and')) break;
+  }
+  if (!announced) return undefined;
+  if (found) return { kind: 'lastOrder', times };
+
+  const beforeClose = tokens.take('beforeClose');
+  if (beforeClose && forDrinks) return { kind: 'lastOrder', times };
+  return beforeClose && { kind: 'beforeClose', minutes: beforeClose.minutes };
+}
+
+/** As in "22:00(フード) 22:30(ドリンク)". */
+function takeDrinksRemark(tokens: TokenStream): boolean {
+  const forDrinks = tokens.sees('(', 'drink', ')');
+  if (forDrinks || tokens.sees('(', 'food', ')')) tokens.position += 3;
+  return forDrinks;
+}
+
+/** "11:00-22:00 (L.O.)" gives the last order as the closing time. */
+export function takeLastOrderMark(tokens: TokenStream): boolean {
+  if (tokens.sees('(', 'lastOrder', ')')) {
+    tokens.position += 3;
+    return true;
+  }
+  if (!tokens.sees('lastOrder')) return false;
+
+  const start = tokens.position;
+  const hasOwnTime = parseLastOrders(tokens) !== undefined;
+  tokens.position = hasOwnTime ? start : start + 1;
+  return !hasOwnTime;
+}

@@ -1,0 +1,68 @@
+import {
+  MINUTES_PER_DAY,
+  type TimeSpan,
+  toClockTime,
+  toMinutes,
+} from '@cheap-eats/domain';
+import { refuse } from '../problems.ts';
+
+export const NOON = MINUTES_PER_DAY / 2;
+
+/** In minutes from the start of the day on which it opens, so 26:00 follows 18:00. */
+export interface Span {
+  open: number;
+  close: number;
+  lastOrder?: number;
+}
+
+/** The first time after `start` at which the clock shows `minutes`. */
+export const nextAfter = (start: number, minutes: number) =>
+  minutes > start ? minutes : minutes + MINUTES_PER_DAY;
+
+export const overlap = (a: Span, b: Span) =>
+  a.open < b.close && b.open < a.close;
+
+export const holds = (span: Span, minutes: number) =>
+  span.open < minutes && minutes <= span.close;
+
+/** Sorts, and joins spans that overlap. Spans that only touch keep their own last orders. */
+export function toTimeSpans(spans: readonly Span[]): TimeSpan[] {
+  const joined: Span[] = [];
+  for (const span of spans.toSorted(
+    (a, b) => a.open - b.open || b.close - a.close,
+  )) {
+    const last = joined.at(-1);
+    if (!last || !overlap(last, span)) joined.push({ ...span });
+    else if (span.close === last.close) last.lastOrder ??= span.lastOrder;
+    else if (span.close > last.close)
+      [last.close, last.lastOrder] = [span.close, span.lastOrder];
+  }
+  return joined.map(toTimeSpan);
+}
+
+/** Checks spans that came as data, and puts them as text would have. */
+export const tidyTimeSpans = (spans: readonly TimeSpan[]) =>
+  toTimeSpans(spans.map(toSpan));
+
+function toTimeSpan({ open, close, lastOrder }: Span): TimeSpan {
+  const span = { open: toClockTime(open), close: toClockTime(close) };
+  if (close - open > MINUTES_PER_DAY)
+    refuse(`the hours from ${span.open} run for over 24 hours`);
+  return lastOrder === undefined
+    ? span
+    : { ...span, lastOrder: toClockTime(lastOrder) };
+}
+
+function toSpan(times: TimeSpan): Span {
+  const open = toMinutes(times.open);
+  const span = { open, close: nextAfter(open, toMinutes(times.close)) };
+  if (times.lastOrder === undefined) return span;
+
+  const lastOrder = nextAfter(open, toMinutes(times.lastOrder));
+  if (!holds(span, lastOrder)) {
+    refuse(
+      `the last order at ${times.lastOrder} is outside ${times.open}-${times.close}`,
+    );
+  }
+  return { ...span, lastOrder };
+}

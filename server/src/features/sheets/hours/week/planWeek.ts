@@ -1,0 +1,107 @@
+import { WEEKDAYS } from '@cheap-eats/domain';
+import { quote, refuse } from '../../problems.ts';
+import { DAY_KINDS, type DayKind, isWeekday, SUNDAY } from '../days.ts';
+import type { MealLimit } from '../grammar/closings.ts';
+import type { Rule } from '../grammar/toRules.ts';
+import type { Meal } from '../words/tokens.ts';
+import type { Sitting } from './addSpan.ts';
+import { changeDay } from './changeDay.ts';
+
+export type Week = Record<DayKind, Sitting[]>;
+
+const MID_AFTERNOON = 16 * 60;
+
+/** Applies the rules in the order in which they were written. */
+export function planWeek(rules: readonly Rule[]): Week {
+  const week: Week = {
+    0: [],
+    1: [],
+    2: [],
+    3: [],
+    4: [],
+    5: [],
+    6: [],
+    holiday: [],
+    holidayEve: [],
+  };
+  const named = new Set<DayKind>();
+  for (const rule of rules) {
+    for (const day of rule.group?.days ?? []) {
+      if (!isWeekday(day) && !named.has(day))
+        week[day] = startingHours(day, week, rule);
+      named.add(day);
+    }
+    const days = isGeneralRemark(rule, rules)
+      ? DAY_KINDS
+      : (rule.group?.days ?? DAY_KINDS);
+    const changed = days.map(day => changeDay(week[day], rule));
+    const isIgnored = (day: DayKind, index: number) =>
+      !changed[index] && isWeekday(day);
+    if (!changed.some(Boolean) || (rule.fresh.days && days.some(isIgnored))) {
+      refuse(
+        `${quote(rule.text)} lacks an opening or closing time, or is outside the hours before it`,
+      );
+    }
+    days.forEach((day, index) => (week[day] = changed[index] ?? week[day]));
+  }
+  return week;
+}
+
+/** A cell's one last order speaks of every day if it comes after ※, or as "30分前". */
+function isGeneralRemark(rule: Rule, rules: readonly Rule[]): boolean {
+  const { kind } = rule.timing;
+  const isRemark =
+    kind === 'beforeClose' || (kind === 'lastOrder' && rule.within === 'aside');
+  return (
+    isRemark &&
+    !rule.fresh.days &&
+    rules.every(other => other === rule || other.timing.kind !== kind)
+  );
+}
+
+/** In "月〜土 11:00-14:00, 金・祝前日 17:00-24:00", the eve of a holiday has Friday's lunch too. */
+function startingHours(
+  day: 'holiday' | 'holidayEve',
+  week: Week,
+  rule: Rule,
+): Sitting[] {
+  const companions = rule.group?.days.filter(isWeekday) ?? [];
+  const isChange = rule.timing.kind !== 'span';
+  if (
+    !isChange &&
+    (companions.length === 0 ||
+      (day === 'holiday' && !companions.includes(SUNDAY)))
+  ) {
+    return week[day];
+  }
+  const [model = [], ...others] = (
+    companions.length > 0 ? companions : WEEKDAYS
+  )
+    .map(weekday => week[weekday])
+    .filter(sittings => !isChange || sittings.length > 0);
+  return model.filter(({ open, close }) =>
+    others.every(sittings =>
+      sittings.some(other => other.open === open && other.close === close),
+    ),
+  );
+}
+
+export function limitMeal(
+  week: Week,
+  { days, meal, only, text }: MealLimit,
+): void {
+  for (const day of days) {
+    week[day] = week[day].filter(sitting => {
+      const served =
+        mealOf(sitting) ??
+        refuse(`${quote(text)} needs the hours of each meal`);
+      return (served === meal) === only;
+    });
+  }
+}
+
+function mealOf({ meal, open, close }: Sitting): Meal | undefined {
+  if (meal) return meal;
+  if (close <= MID_AFTERNOON) return 'lunch';
+  return open >= MID_AFTERNOON ? 'dinner' : undefined;
+}

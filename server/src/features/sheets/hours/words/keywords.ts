@@ -1,0 +1,66 @@
+import { type Keyword, type Meal, word } from './tokens.ts';
+
+export const DASH = '[-~〜〰∼‐‑‒–—―−ー─━→⇒]';
+
+const KEYWORDS: [Keyword, string | RegExp][] = [
+  ['(', /\(/],
+  [')', /\)/],
+  ['and', /[,、・･·•/&+]|and|と|及び|および|並びに/],
+  [
+    'break',
+    /[\r\n;|。.]\s*|(?:通常)?営業(?:時間|日(?![曜祝・]))|(?:opening |business )?hours/,
+  ],
+  ['aside', /[※*]|ただし|但し|なお|備考|but/],
+  ['from', /from|after|opens? at/],
+  ['to', `${DASH}+|から|より|以降|to|till?|until|thru|through|closes at`],
+  ['until', /まで|迄|閉店/],
+  ['only', /のみ|限定|だけ|only/],
+  ['except', /except(?: for)?|excluding|excl\.?/],
+  ['excepted', /以外|[をは]?(?:除く|のぞく|除き)/],
+  [
+    'otherDays',
+    /その他(?:の曜?日)?|それ以外|上記以外|(?:all )?other days|otherwise/,
+  ],
+  ['open', /営業(?:中|します)?|open/],
+  ['allDay', /24\s*(?:時間|h|hrs?|hours?(?: a day)?|\/7)|終日(?=営業)/],
+  [
+    'closed',
+    /定休日?|(?:終日|店)?休(?:業日?|み|店日?|館日?)?|店休日|お休み|休日(?=:\s*[月火水木金])|clos(?:ed|ing)(?: days?)?|off/,
+  ],
+  [
+    'neverClosed',
+    /(?:年中|365日)?無休|365日(?:営業)?|(?:特に)?(?:なし|無し?)|ありません|none|never|no(?: (?:regular |fixed )?(?:holidays|clos(?:ed|ing) days))?|(?:open )?(?:all year(?: round)?|year-round)/,
+  ],
+  [
+    'pause',
+    /(?:昼|中)?休憩(?:時間)?(?:あり)?|[昼中]休み|準備中|(?:店内)?清掃(?:作業|時間)?(?:のため|の為)?(?:一時)?(?:休業|閉店)?|break/,
+  ],
+  [
+    'lastOrder',
+    /L\.?\s?\/?O\.?|O\.?S\.?|ラスト・?オーダー?|オーダーストップ|最終(?:入店|受付|注文|オーダー)(?:時間)?|last (?:orders?|entry|call)/,
+  ],
+  ['food', /お?料理|お?食事|フード|food|F(?=\s*[.:]?\s*(?:\d|L\.?O))\.?/],
+  ['drink', /ドリンク|お?飲み?物|drinks?|D(?=\s*[.:]?\s*(?:\d|L\.?O))\.?/],
+  [
+    'filler',
+    /[^\S\r\n]+|[:=[\]【】<>〈〉《》〔〕「」■□●○◆◇▼▽★☆◎]|\.\.\.|は|の|です|通し(?:営業)?|通常|on|at|the/,
+  ],
+];
+
+const MEALS: [Meal, string][] = [
+  ['breakfast', 'モーニング|ブレックファ[ー]?スト|朝食?|breakfast|morning'],
+  ['lunch', 'ブ?ランチ|お?昼食?|lunch|brunch'],
+  ['cafe', 'カフェ|ティー|喫茶|caf[eé]|tea'],
+  ['dinner', 'ディナー?|夕食|夕方|夜|dinner|evening'],
+  ['late', 'バー|深夜|bar|late[- ]night'],
+];
+
+export const KEY_WORDS = [
+  ...KEYWORDS.map(([kind, pattern]) => word(pattern, { kind })),
+  ...MEALS.map(([meal, names]) =>
+    word(`(?:${names})(?:タイム|の部|\\s?time)?(?:営業(?:時間)?)?`, {
+      kind: 'meal',
+      meal,
+    }),
+  ),
+];

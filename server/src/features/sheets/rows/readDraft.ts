@@ -1,0 +1,86 @@
+import type {
+  LatLng,
+  PlainDate,
+  Restaurant,
+  Timestamp,
+} from '@cheap-eats/domain';
+import { checkNearCity, inferCity, parseCity } from '../cells/city.ts';
+import { parsePastTimestamp } from '../cells/date.ts';
+import { deriveId, parseId } from '../cells/names.ts';
+import {
+  checkInJapan,
+  parseDegrees,
+  parsePosition,
+} from '../cells/position.ts';
+import { usualWidth } from '../cells/text.ts';
+import { quote, refuse } from '../problems.ts';
+import { keywordFinder } from './fields.ts';
+import { type Offer, readOffer } from './readOffer.ts';
+import type { Timetable, TimetableReader } from './timetables.ts';
+import type { Row } from './Row.ts';
+
+/** A place as its own row gives it, before its chain's menu fills the gaps. */
+export interface Draft
+  extends
+    LatLng,
+    Pick<
+      Restaurant,
+      | 'id'
+      | 'cityId'
+      | 'nameJa'
+      | 'nameKana'
+      | 'chain'
+      | 'addressText'
+      | 'sample'
+    > {
+  offer: Offer;
+  timetable: Timetable;
+  updatedAt?: Timestamp;
+}
+
+const findSource = keywordFinder({ menu: 'メニュー' });
+const findFlag = keywordFinder({ yes: 'true 1 はい', no: 'false 0 いいえ' });
+
+export function readDraft(
+  row: Row,
+  today: PlainDate,
+  readTimetable: TimetableReader,
+): Draft {
+  const nameJa = row.required('nameJa', String);
+  const addressText = row.optional('addressText', String) ?? '';
+  const position = row.optional('position', parsePosition) ?? {
+    lat: row.required('lat', parseDegrees),
+    lng: row.required('lng', parseDegrees),
+  };
+  checkInJapan(position);
+  const city =
+    row.optional('cityId', text => parseCity(text, row.lines('prefecture'))) ??
+    inferCity(addressText, position);
+  checkNearCity(city, position);
+  row.optional('priceSource', checkFromMenu);
+
+  return {
+    id: row.optional('id', parseId) ?? deriveId(city.id, nameJa, position),
+    cityId: city.id,
+    nameJa,
+    nameKana: row.optional('nameKana', usualWidth),
+    chain: row.optional('chain', usualWidth),
+    lat: position.lat,
+    lng: position.lng,
+    addressText,
+    offer: readOffer(row, today),
+    timetable: readTimetable(row),
+    updatedAt: row.optional('updatedAt', text =>
+      parsePastTimestamp(text, today),
+    ),
+    sample: row.optional('sample', parseFlag) || undefined,
+  };
+}
+
+function checkFromMenu(source: string): void {
+  if (!findSource(source))
+    refuse(`${quote(source)} is not "menu": prices come only from menus`);
+}
+
+const parseFlag = (text: string) =>
+  (findFlag(text) ?? refuse(`${quote(text)} is neither yes nor no`)) === 'yes';

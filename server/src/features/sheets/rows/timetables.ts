@@ -1,0 +1,125 @@
+import {
+  type Bilingual,
+  deriveMealTimes,
+  type MealTime,
+  type Schedule,
+  WEEKDAYS,
+} from '@cheap-eats/domain';
+import { STRUCTURES } from '../cells/structured.ts';
+import { cellText, oneLine } from '../cells/text.ts';
+import { parseSchedule } from '../hours/parseSchedule.ts';
+import { tidyTimeSpans } from '../hours/spans.ts';
+import { blame, refuse } from '../problems.ts';
+import { withoutGaps } from '../withoutGaps.ts';
+import type { Field } from './fields.ts';
+import type { Row } from './Row.ts';
+
+export type Timetable = Schedule & { mealTimes: MealTime[] };
+export type TimetableReader = (row: Row) => Timetable;
+
+const LIST_FIELDS = [
+  'hours',
+  'holidayHours',
+  'holidayEveHours',
+  'closures',
+] as const;
+const FIELDS: Field[] = [
+  ...LIST_FIELDS,
+  'closedDays',
+  'hoursNote',
+  'hoursNoteEn',
+  'hoursNoteJa',
+];
+const MOST_REMEMBERED = 20_000;
+
+/** Branches repeat their hours, so equal cells are read once and share the result. */
+export function createTimetableReader(): TimetableReader {
+  const known = new Map<string, Timetable>();
+  return row => {
+    const key = JSON.stringify([
+      FIELDS.map(field => row.raw(field) ?? ''),
+      moreHours(row),
+    ]);
+    const timetable = known.get(key) ?? readTimetable(row);
+    if (known.size < MOST_REMEMBERED) known.set(key, timetable);
+    return timetable;
+  };
+}
+
+function readTimetable(row: Row): Timetable {
+  const isListed = LIST_FIELDS.some(field => Array.isArray(row.raw(field)));
+  const schedule = isListed ? readListed(row) : readTyped(row);
+  return withoutGaps({
+    ...schedule,
+    hoursNote: readNote(row) ?? schedule.hoursNote,
+    mealTimes: deriveMealTimes(schedule.hours),
+  });
+}
+
+const under = (heading: string | undefined, text: string) =>
+  text ? `※${heading} ${text}` : '';
+
+const moreHours = ({ layout, cells }: Row) =>
+  layout.moreHours.map(index =>
+    under(
+      layout.headings[index],
+      blame('hours', () => cellText(cells[index])),
+    ),
+  );
+
+function readTyped(row: Row): Schedule {
+  const hours = [
+    row.lines('hours'),
+    ...moreHours(row),
+    under('holidays', row.lines('holidayHours')),
+    under('holiday eves', row.lines('holidayEveHours')),
+  ];
+  const closed = [row.lines('closedDays'), row.lines('closures')];
+  return parseSchedule(hours.join('\n').trim(), closed.join('\n').trim());
+}
+
+function readListed(row: Row): Schedule {
+  if (row.lines('closedDays'))
+    refuse('goes only with hours that are written as text', 'closedDays');
+
+  const periods = row.structure('hours', STRUCTURES.hours) ?? [];
+  const spansOf = (field: 'holidayHours' | 'holidayEveHours') => {
+    const spans = row.structure(field, STRUCTURES[field]);
+    return spans && blame(field, () => tidyTimeSpans(spans));
+  };
+  return {
+    hours: blame('hours', () =>
+      WEEKDAYS.flatMap(day =>
+        tidyTimeSpans(periods.filter(period => period.day === day)).map(
+          span => ({ day, ...span }),
+        ),
+      ),
+    ),
+    holidayHours: spansOf('holidayHours'),
+    holidayEveHours: spansOf('holidayEveHours'),
+    closures: nonEmpty(row.structure('closures', STRUCTURES.closures)),
+  };
+}
+
+const nonEmpty = <T>(list?: T[]) => (list?.length ? list : undefined);
+
+/** The operator's own words. One language stands in for the other. */
+function readNote(row: Row): Bilingual | undefined {
+  const [en, ja] =
+    typeof row.raw('hoursNote') === 'object'
+      ? bothLanguages(row)
+      : [
+          row.optional('hoursNoteEn', String),
+          row.optional('hoursNoteJa', String) ??
+            row.optional('hoursNote', String),
+        ];
+  const either = en || ja;
+  return either ? { en: en || either, ja: ja || either } : undefined;
+}
+
+function bothLanguages(row: Row): string[] {
+  const note = row.structure('hoursNote', STRUCTURES.hoursNote);
+  return blame('hoursNote', () =>
+    [note?.en, note?.ja].map(text => oneLine(cellText(text))),
+  );
+}
