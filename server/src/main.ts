@@ -12,6 +12,9 @@ import { readSettings, settingsSchema } from './settings.ts';
 // Inside the 30 seconds that most supervisors allow before they kill.
 const DRAIN_LIMIT_MS = 25 * SECOND_MS;
 
+// The default ten frames of a failed query all lie inside Kysely and pg.
+Error.stackTraceLimit = 25;
+
 // Keeps listening, because npm passes on a Ctrl-C that the terminal also sends.
 const stopSignal = () =>
   new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));

@@ -5,7 +5,6 @@ import { OperatorError } from './OperatorError.ts';
 
 const MIN_SECRET_LENGTH = 32;
 
-// Each message completes "NAME must be".
 const list = z
   .string()
   .transform(text => text.split(/[\s,]+/).filter(item => item !== ''));
@@ -17,6 +16,9 @@ const wholeNumber = (min: number, max: number) =>
     .min(min)
     .max(max);
 
+// What `true` means. Trusting every hop would let a client name its own address.
+const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
+
 const proxyAddress = z.union([
   z.ipv4(),
   z.ipv6(),
@@ -25,6 +27,7 @@ const proxyAddress = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ]);
 
+// Each message completes "NAME must be".
 const shape = {
   DATABASE_URL: z
     .string("PostgreSQL's address, such as postgres://user:password@host/name")
@@ -56,14 +59,9 @@ const shape = {
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY_PATH: z.string().optional(),
   TRUST_PROXY: z
-    .union(
-      [
-        z.stringbool(),
-        list.refine(
-          items => items.every(item => proxyAddress.safeParse(item).success),
-          { abort: true },
-        ),
-      ],
+    .union([z.stringbool().transform(isOn => isOn && PRIVATE_NETWORKS), list])
+    .refine(
+      proxies => !proxies || proxyAddress.array().safeParse(proxies).success,
       "your proxies' addresses or ranges, such as 10.0.0.0/8, or true",
     )
     .default(false),

@@ -25,7 +25,8 @@ export function apiClient(url: string, mail: MailCatcher) {
     });
     const text = await response.text();
     const { status, headers } = response;
-    return { status, headers, body: text ? JSON.parse(text) : undefined };
+    const isJson = headers.get('content-type')?.startsWith('application/json');
+    return { status, headers, body: isJson ? JSON.parse(text) : undefined };
   }
 
   const requestCode = (email: string) =>

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import {
   dropDatabase,
   ensureDatabase,
@@ -6,6 +7,7 @@ import {
 } from '../../dev/postgres.ts';
 import { connectDatabase } from '../../server/src/database/connect.ts';
 import { migrate } from '../../server/src/database/migrate.ts';
+import type { Db } from '../../server/src/database/tables.ts';
 
 /** A database of its own on the real PostgreSQL, migrated unless told otherwise. */
 export async function createTestDatabase({ migrated = true } = {}) {
@@ -25,3 +27,13 @@ export async function createTestDatabase({ migrated = true } = {}) {
 }
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
+
+/** Every row of every table as text, to show that something is stored nowhere. */
+export async function dumpRows(db: Db): Promise<string> {
+  const lines = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const { rows } = await sql<object>`table ${sql.id(name)}`.execute(db);
+    lines.push(...rows.map(row => `${name}: ${Object.values(row).join(' ')}`));
+  }
+  return lines.join('\n');
+}

@@ -4,14 +4,14 @@ import helmet from 'helmet';
 import { SECOND_MS } from '../clock.ts';
 import { notFound } from './HttpError.ts';
 import { loggingOptions, type LogOptions } from './logging.ts';
-import { sendError } from './sendError.ts';
+import { sendConnectionError, sendError } from './sendError.ts';
 
 // The largest honest body is an identity token of a few kilobytes.
 const BODY_LIMIT_BYTES = 16 * 1024;
 
 export interface HttpOptions {
   /** The proxies whose X-Forwarded-For is believed. */
-  trustProxy?: boolean | string[];
+  trustProxy?: false | string[];
   /** Silent unless given. */
   log?: LogOptions;
 }
@@ -37,7 +37,10 @@ export function createFastify({
     // A request that arrives while the server drains is answered like any other.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
   });
+  // Otherwise a client that always sends a Content-Type is refused for an empty body.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.setValidatorCompiler(validatorCompiler);
   // The compiler holds answers to their schemas; checking each again is slow.
   server.setSerializerCompiler(() => answer => JSON.stringify(answer));

@@ -1,6 +1,12 @@
 import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { toFieldFault } from '@cheap-eats/domain';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import { DatabaseAwayError } from '../database/DatabaseAwayError.ts';
 import {
   HttpError,
@@ -8,6 +14,16 @@ import {
   TooManyRequestsError,
   UnavailableError,
 } from './HttpError.ts';
+
+/** Coded by its status's name, such as payload_too_large. */
+function plainRefusal(status: number, message: string) {
+  const name = STATUS_CODES[status] ?? 'Bad Request';
+  return new HttpError(
+    status,
+    name.toLowerCase().replaceAll(' ', '_'),
+    message,
+  );
+}
 
 function toHttpError(error: FastifyError): HttpError {
   const { validation, validationContext = 'body', statusCode = 500 } = error;
@@ -27,9 +43,7 @@ function toHttpError(error: FastifyError): HttpError {
   }
   // Fastify's own refusals: broken JSON, a body too large, and the like.
   if (statusCode < 500) {
-    const phrase = STATUS_CODES[statusCode] ?? 'Bad Request';
-    const code = phrase.toLowerCase().replaceAll(' ', '_');
-    return new HttpError(statusCode, code, error.message);
+    return plainRefusal(statusCode, error.message);
   }
   return new HttpError(500, 'internal_error', 'The server failed.');
 }
@@ -53,4 +67,26 @@ export function sendError(
     .type('application/json')
     .header('cache-control', 'no-store')
     .send({ code, message, fields });
+}
+
+const STATUS_BY_CONNECTION_ERROR: Record<string, number> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+  HPE_HEADER_OVERFLOW: 431,
+};
+
+/** Answers what Node could not read as a request, so there is no reply to use. */
+export function sendConnectionError(error: ConnectionError, socket: Socket) {
+  const status = STATUS_BY_CONNECTION_ERROR[error.code] ?? 400;
+  const { code, message } = plainRefusal(status, error.message);
+  const body = JSON.stringify({ code, message });
+  const lines = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) {
+    socket.write([...lines, '', body].join('\r\n'));
+  }
+  socket.destroy();
 }

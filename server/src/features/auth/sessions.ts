@@ -19,7 +19,7 @@ export interface Caller {
   now: number;
 }
 
-const hashToken = (token: string) =>
+export const hashToken = (token: string) =>
   createHash('sha256').update(token).digest();
 
 export const sessionEnded = () =>
