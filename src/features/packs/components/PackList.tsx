@@ -4,11 +4,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@app/theme';
 import SectionTitle from '@components/SectionTitle';
 import StateMessage from '@components/StateMessage';
 import Text from '@components/Text';
+import { usePagePadding } from '@hooks/usePagePadding';
 import { useAppSelector } from '@hooks/useStore';
 import { formatSize } from '../formatSize';
 import { usePackListItems } from '../hooks/usePackListItems';
@@ -24,7 +24,7 @@ interface PackListProps {
 
 const PackList = ({ query }: PackListProps) => {
   const { t } = useTranslation('packs');
-  const { bottom } = useSafeAreaInsets();
+  const padding = usePagePadding();
   const items = usePackListItems(query);
   const cachedBytes = useAppSelector(state => selectBytesUsed(state, 'cache'));
   const [cityToDelete, setCityToDelete] = useState<City | null>(null);
@@ -75,11 +75,7 @@ const PackList = ({ query }: PackListProps) => {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={cachedBytes > 0 && !query ? cacheNote : null}
-        contentContainerStyle={[
-          styles.content,
-          query !== '' && styles.results,
-          { paddingBottom: bottom + spacing.lg },
-        ]}
+        contentContainerStyle={query ? padding : { ...padding, paddingTop: 0 }}
       />
       {cityToDelete && (
         <DeleteCityDialog
@@ -92,8 +88,6 @@ const PackList = ({ query }: PackListProps) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
-  results: { paddingTop: spacing.lg },
   cacheNote: { paddingTop: spacing.lg, paddingHorizontal: spacing.xs },
 });
 

@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   names: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
     columnGap: spacing.sm - spacing.hair,
   },
   other: { marginBottom: -spacing.sm },

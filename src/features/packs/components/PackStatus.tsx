@@ -1,4 +1,5 @@
-import { japanDate, type City } from '@cheap-eats/domain';
+import type { City } from '@cheap-eats/domain';
+import { formatISO } from 'date-fns/formatISO';
 import { useTranslation } from 'react-i18next';
 import Text from '@components/Text';
 import { useLanguage } from '@hooks/useLanguage';
@@ -21,9 +22,11 @@ const PackStatus = ({ city, pack }: PackStatusProps) => {
 
   function summary() {
     if (installed) {
+      // The phone's own day, since many download before they fly.
+      const day = formatISO(installed.downloadedAt, { representation: 'date' });
       return t(state === 'failed' ? 'status.stillWorks' : 'status.ready', {
         size: formatSize(installed.unpackedBytes),
-        date: formatDate(japanDate(installed.downloadedAt), 'day', language),
+        date: formatDate(day, 'day', language),
       });
     }
     if (city.restaurantCount === 0) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@app/theme';
 import Screen from '@components/Screen';
 import ScreenHeader from '@components/ScreenHeader';
 import Text from '@components/Text';
+import { usePagePadding } from '@hooks/usePagePadding';
 
 interface ReadingPageProps {
   title: string;
@@ -15,16 +15,13 @@ interface ReadingPageProps {
 
 const ReadingPage = ({ title, lead, children }: ReadingPageProps) => {
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
+  const padding = usePagePadding();
   return (
     <Screen>
       <ScreenHeader title={title} onBack={navigation.goBack} />
       <ScrollView
         tabIndex={0}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: bottom + spacing.lg },
-        ]}
+        contentContainerStyle={[styles.content, padding]}
       >
         <Text variant="bodyStrong" style={styles.lead}>
           {lead}
@@ -36,7 +33,7 @@ const ReadingPage = ({ title, lead, children }: ReadingPageProps) => {
 };
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { gap: spacing.md },
   lead: { padding: spacing.xs },
 });
 
