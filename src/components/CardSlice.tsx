@@ -14,8 +14,8 @@ const CardSlice = ({ first, last, style, ...rest }: CardSliceProps) => {
       style={[
         styles.slice,
         { backgroundColor: colors.card, borderColor: colors.line },
-        first && styles.first,
-        last ? styles.last : styles.divided,
+        first ? styles.first : styles.divided,
+        last && styles.last,
         style,
       ]}
       {...rest}
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  divided: { borderBottomWidth: StyleSheet.hairlineWidth },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth },
 });
 
 export default CardSlice;

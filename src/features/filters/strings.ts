@@ -3,7 +3,7 @@ const en = {
   activeCount: 'Filters, {{active}} active',
   openNow: 'Open now',
   openAt: 'Open at…',
-  openAtMoment: 'Open {{day}} {{time}}',
+  openAtMoment: '{{day}} at {{time}}',
   when: 'When',
   anyTime: 'Any time',
   day: 'Day',
