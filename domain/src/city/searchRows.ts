@@ -17,7 +17,7 @@ const searchedColumns = rememberLast(({ places }: CityColumns) => {
     { texts: writtenList(dishJa.values), codes: dishJa.codes },
     { texts: spokenList(dishEn.values), codes: dishEn.codes },
     {
-      texts: spokenList(foods.map(({ ja, reading }) => `${ja} ${reading}`)),
+      texts: spokenList(foods),
       codes: category.codes,
     },
   ];
