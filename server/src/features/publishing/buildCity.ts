@@ -8,7 +8,7 @@ import { ENCODINGS, inEveryEncoding } from './encodings.ts';
 import { formatList } from './listFormats.ts';
 import { buildPack, PACK_COVER } from './pack.ts';
 import type { TileSource } from './tileSource.ts';
-import { DRAWN_LAYERS } from './trimTile.ts';
+import { DRAWN } from './trimTile.ts';
 
 export interface CityInput extends CityDraft {
   tileSource: TileSource | null;
@@ -30,7 +30,7 @@ export function inputDigestOf(city: CityInput): string {
     formatList(noPlaces, 'columns').toString(),
     PACK_FORMAT,
     PACK_COVER,
-    DRAWN_LAYERS,
+    DRAWN,
   ];
   return hash('sha256', JSON.stringify(input));
 }

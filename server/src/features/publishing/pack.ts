@@ -37,7 +37,7 @@ async function cutTiles({ center, places }: PackContents, source: TileSource) {
     const tile = await source.read(...address);
     if (tile) {
       const name = PACK_ENTRIES.tiles.replace('{z}/{x}/{y}', address.join('/'));
-      entries[name] = trimTile(tile);
+      entries[name] = trimTile(tile, address[0]);
     }
   }
   return { entries, description: { ...zooms, credit: source.credit } };

@@ -3,8 +3,8 @@ import type { BoundingBox } from '@cheap-eats/domain';
 export type TileAddress = [z: number, x: number, y: number];
 
 // Web Mercator, from 0 in the west and north to 1 in the east and south.
-const worldX = (lng: number) => 0.5 + lng / 360;
-const worldY = (lat: number) =>
+export const worldX = (lng: number) => 0.5 + lng / 360;
+export const worldY = (lat: number) =>
   0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
 
 function tilesAtZoom(boxes: BoundingBox[], zoom: number): TileAddress[] {
