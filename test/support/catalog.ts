@@ -56,6 +56,7 @@ export async function createTestCatalog({ migrated = true } = {}) {
   return {
     ...settings,
     folder,
+    environment,
     served,
     servedFile,
     publish: (options?: Partial<PublishOptions>) =>

@@ -1,0 +1,37 @@
+import { readFiles, type ReadingFlags } from './readFiles.ts';
+import { count, print, warn } from './terminal.ts';
+
+/** Only a row that relies on a stored menu needs the database. */
+async function storedMenus() {
+  const { withDatabase } = await import('./withDatabase.ts');
+  const { readMenus } = await import('../features/catalog/index.ts');
+  return withDatabase(readMenus);
+}
+
+export default async function check(
+  paths: string[],
+  flags: ReadingFlags & { json?: boolean },
+) {
+  const { listings, overBudget, menus } = await readFiles(paths, {
+    ...flags,
+    storedMenus,
+    maxLines: Infinity,
+  });
+  if (overBudget.length > 0) {
+    const branches = count(overBudget.length, 'branch', 'branches');
+    warn(`${branches} would be delisted: the chain's price is over ¥1,000.`);
+  }
+  if (!flags.json) {
+    print(
+      `Read ${count(listings.length, 'place')} and ${count(menus.length, 'menu line')}.`,
+    );
+    return;
+  }
+  print('[');
+  listings.forEach(({ restaurant }, index) =>
+    print(
+      JSON.stringify(restaurant) + (index < listings.length - 1 ? ',' : ''),
+    ),
+  );
+  print(']');
+}
