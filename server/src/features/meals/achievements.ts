@@ -1,4 +1,5 @@
 import {
+  BADGE_CODES,
   computeStreak,
   describeBadges,
   japanDate,
@@ -47,6 +48,9 @@ export async function readBadges(db: Db, userId: string) {
 
 export async function awardBadges(db: Db, userId: string, now: number) {
   const earned = await earnedBadges(db, userId);
+  if (BADGE_CODES.every(code => earned[code])) {
+    return;
+  }
   const codes = newlyEarnedBadges(await countedMeals(db, userId), earned);
   for (const code of codes) {
     await db
