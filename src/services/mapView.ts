@@ -6,7 +6,7 @@ import type {
   StyleSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { FeatureCollection } from 'geojson';
+import type { Feature, FeatureCollection } from 'geojson';
 import type { ImageSourcePropType } from 'react-native';
 
 /** A style layer. The renderer fills in its source. */
@@ -24,12 +24,11 @@ export interface MapImage {
   content: [left: number, top: number, right: number, bottom: number];
 }
 
-/** From the bottom up: background, streets, overlays, pins. */
+/** From the bottom up: background, streets, shapes. */
 export interface MapStyle {
   background: string;
   streets: MapLayer[];
-  overlays: MapLayer[];
-  pins: MapLayer[];
+  shapes: MapLayer[];
   images: Record<string, MapImage>;
 }
 
@@ -58,9 +57,8 @@ export interface MapViewProps {
   mapStyle: MapStyle;
   /** Without tiles, pins stand on the plain background. */
   tiles: MapTiles | null;
-  overlays: FeatureCollection;
-  /** Each feature has a `placeId` property. */
-  pins: FeatureCollection;
+  /** Pins and overlays. Only a pin has a `placeId` property. */
+  shapes: FeatureCollection;
   /** The map moves once for each new object. */
   target: CameraTarget;
   /** False while another screen covers the map. */
@@ -72,6 +70,16 @@ export interface MapViewProps {
   onLongPress(at: LatLng): void;
   onCameraIdle(camera: Camera): void;
 }
+
+/** An image's stretch as renderers take it, with each length times `factor`. */
+export function stretchOf({ stretchX, content }: MapImage, factor: number) {
+  const scale = <Lengths extends number[]>(lengths: Lengths) =>
+    lengths.map(length => length * factor) as Lengths;
+  return { stretchX: [scale(stretchX)], content: scale(content) };
+}
+
+export const placeIdsOf = (features: Feature[]): string[] =>
+  features.flatMap(feature => feature.properties?.placeId ?? []);
 
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 19;

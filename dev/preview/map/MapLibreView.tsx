@@ -14,7 +14,7 @@ declare global {
 
 /** Stands in for Mapbox, which has no renderer for this preview. */
 const MapLibreView = (props: MapViewProps) => {
-  const { mapStyle, tiles, overlays, pins, target } = props;
+  const { mapStyle, tiles, shapes, target } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre>();
   const latestProps = useEffectEvent(() => props);
@@ -39,10 +39,10 @@ const MapLibreView = (props: MapViewProps) => {
   }, [map, target]);
 
   useEffect(() => {
-    map?.setStyle(wholeStyle({ mapStyle, tiles, overlays, pins }), {
+    map?.setStyle(wholeStyle({ mapStyle, tiles, shapes }), {
       validate: false,
     });
-  }, [map, mapStyle, tiles, overlays, pins]);
+  }, [map, mapStyle, tiles, shapes]);
 
   return <div ref={container} style={fill} />;
 };

@@ -38,16 +38,10 @@ serve(GLYPH_PROTOCOL, readGlyphs);
 serve(BROWSER_FILE_PROTOCOL, readBrowserFile);
 
 async function addImage(map: MapLibre, name: string, image: MapImage) {
-  const { source, pixelRatio, stretchX, content } = image;
-  const [left, top, right, bottom] = content;
-  const pixels = (points: number) => points * pixelRatio;
+  const { source, pixelRatio } = image;
   const element = Object.assign(new Image(), { src: source });
   await element.decode();
-  map.addImage(name, element, {
-    pixelRatio,
-    stretchX: [[pixels(stretchX[0]), pixels(stretchX[1])]],
-    content: [pixels(left), pixels(top), pixels(right), pixels(bottom)],
-  });
+  map.addImage(name, element, { pixelRatio, ...stretchOf(image, pixelRatio) });
 }
 
 /** `ready` settles once the map has its images and can take layers. */
@@ -55,7 +49,7 @@ export function createMap(container: HTMLElement, props: MapViewProps) {
   const { mapStyle, target, accessibilityLabel } = props;
   const map = new MapLibre({
     container,
-    style: wholeStyle({ ...props, mapStyle: { ...mapStyle, pins: [] } }),
+    style: wholeStyle({ ...props, mapStyle: { ...mapStyle, shapes: [] } }),
     center: target.center,
     zoom: target.zoom,
     minZoom: MIN_ZOOM,

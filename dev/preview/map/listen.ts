@@ -1,4 +1,4 @@
-import type { MapViewProps } from '@services/mapView';
+import { placeIdsOf, type MapViewProps } from '@services/mapView';
 import type {
   LngLat,
   Map as MapLibre,
@@ -13,15 +13,11 @@ type Handlers = Pick<MapViewProps, 'onPress' | 'onLongPress' | 'onCameraIdle'>;
 
 const toLatLng = ({ lat, lng }: LngLat) => ({ lat, lng });
 
-function placeIdsNear(map: MapLibre, { x, y }: { x: number; y: number }) {
-  return map
-    .queryRenderedFeatures([
-      [x - FINGERTIP_RADIUS, y - FINGERTIP_RADIUS],
-      [x + FINGERTIP_RADIUS, y + FINGERTIP_RADIUS],
-    ])
-    .filter(feature => feature.source === 'pins')
-    .map(feature => String(feature.properties.placeId));
-}
+const featuresNear = (map: MapLibre, { x, y }: { x: number; y: number }) =>
+  map.queryRenderedFeatures([
+    [x - FINGERTIP_RADIUS, y - FINGERTIP_RADIUS],
+    [x + FINGERTIP_RADIUS, y + FINGERTIP_RADIUS],
+  ]);
 
 /** Turns MapLibre's events into the ones that a phone's map gives. */
 export function listen(map: MapLibre, handlers: () => Handlers) {
@@ -45,7 +41,10 @@ export function listen(map: MapLibre, handlers: () => Handlers) {
   }
   map.on('click', ({ lngLat, point }) => {
     if (!wasHeld) {
-      handlers().onPress(toLatLng(lngLat), placeIdsNear(map, point));
+      handlers().onPress(
+        toLatLng(lngLat),
+        placeIdsOf(featuresNear(map, point)),
+      );
     }
   });
   map.on('moveend', () =>

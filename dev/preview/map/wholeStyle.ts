@@ -3,7 +3,7 @@ import { baseStyle, type MapLayer, type MapViewProps } from '@services/mapView';
 
 export const GLYPH_PROTOCOL = 'app-glyphs';
 
-type Drawing = Pick<MapViewProps, 'mapStyle' | 'tiles' | 'overlays' | 'pins'>;
+type Drawing = Pick<MapViewProps, 'mapStyle' | 'tiles' | 'shapes'>;
 
 const drawnFrom = (source: string, layers: MapLayer[]) =>
   layers.map(layer => ({ ...layer, source }));
@@ -12,8 +12,7 @@ const drawnFrom = (source: string, layers: MapLayer[]) =>
 export function wholeStyle({
   mapStyle,
   tiles,
-  overlays,
-  pins,
+  shapes,
 }: Drawing): StyleSpecification {
   const base = baseStyle(`${GLYPH_PROTOCOL}://glyphs`, mapStyle.background);
   return {
@@ -27,14 +26,12 @@ export function wholeStyle({
           maxzoom: tiles.maxZoom,
         },
       }),
-      overlays: { type: 'geojson', data: overlays },
-      pins: { type: 'geojson', data: pins },
+      shapes: { type: 'geojson', data: shapes },
     },
     layers: [
       ...base.layers,
       ...drawnFrom('streets', tiles ? mapStyle.streets : []),
-      ...drawnFrom('overlays', mapStyle.overlays),
-      ...drawnFrom('pins', mapStyle.pins),
+      ...drawnFrom('shapes', mapStyle.shapes),
     ],
   };
 }
