@@ -10,7 +10,7 @@ module.exports = (request, options) =>
   workletsResolver(request, {
     ...options,
     packageFilter: manifest =>
-      loadedFromSource.includes(manifest.name)
+      loadedFromSource.some(name => request.startsWith(name))
         ? { ...manifest, main: manifest['react-native'] }
         : manifest,
   });

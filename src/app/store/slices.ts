@@ -5,6 +5,7 @@ import { citiesReducer, citiesStorage } from '@features/cities';
 import { deviceReducer } from '@features/device';
 import { filtersReducer, filtersStorage } from '@features/filters';
 import { locationReducer } from '@features/location';
+import { mapReducer } from '@features/map';
 import { packsReducer, packsStorage } from '@features/packs';
 import { originReducer } from '@features/places';
 import { preferencesReducer, preferencesStorage } from '@features/preferences';
@@ -19,6 +20,7 @@ export const rootReducer = combineReducers({
   device: deviceReducer,
   filters: filtersReducer,
   location: locationReducer,
+  map: mapReducer,
   origin: originReducer,
   packs: packsReducer,
   preferences: preferencesReducer,
@@ -28,8 +30,10 @@ export const rootReducer = combineReducers({
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-/** Only these outlive the app. The two slices that hold a position cannot be listed. */
-export const storages: Storages<Omit<RootState, 'location' | 'origin'>> = {
+/** Only these outlive the app. The slices that hold a position cannot be listed. */
+export const storages: Storages<
+  Omit<RootState, 'location' | 'map' | 'origin'>
+> = {
   ...syncStorages,
   account: accountStorage,
   cities: citiesStorage,

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { cityChosen } from '@features/cities';
+import { isCitySwitch } from '@features/cities';
 
 interface BrowseState {
   /** Null while the search field is closed. */
@@ -20,7 +20,8 @@ const browseSlice = createSlice({
       state.isMapNoticeDismissed = true;
     },
   },
-  extraReducers: builder => builder.addCase(cityChosen, () => initialState),
+  extraReducers: builder =>
+    builder.addMatcher(isCitySwitch, () => initialState),
   selectors: {
     selectSearch: state => state.search,
     selectSearchText: state => state.search?.trim() ?? '',

@@ -4,7 +4,7 @@ import {
   unpublishedCity,
   type City,
 } from '@cheap-eats/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { defineStorage } from '@utils/sliceStorage';
 
@@ -25,14 +25,18 @@ const initialState: CitiesState = {
   isChoiceSettled: false,
 };
 
+function switchCity(state: CitiesState, { payload }: PayloadAction<string>) {
+  state.chosenCityId = payload;
+  state.isChoiceSettled = true;
+}
+
 const citiesSlice = createSlice({
   name: 'cities',
   initialState,
   reducers: {
-    cityChosen(state, { payload }: PayloadAction<string>) {
-      state.chosenCityId = payload;
-      state.isChoiceSettled = true;
-    },
+    cityChosen: switchCity,
+    /** The city followed the user, so the map looks at them and not at its centre. */
+    cityEntered: switchCity,
     cityOfferDeclined(state) {
       state.isChoiceSettled = true;
     },
@@ -47,8 +51,15 @@ const citiesSlice = createSlice({
 });
 
 export const citiesReducer = citiesSlice.reducer;
-export const { cityChosen, cityOfferDeclined, citiesReceived, citiesFailed } =
-  citiesSlice.actions;
+export const {
+  cityChosen,
+  cityEntered,
+  cityOfferDeclined,
+  citiesReceived,
+  citiesFailed,
+} = citiesSlice.actions;
+
+export const isCitySwitch = isAnyOf(cityChosen, cityEntered);
 
 export const citiesStorage = defineStorage({
   version: 1,

@@ -2,7 +2,9 @@ export {
   citiesReducer,
   citiesStorage,
   cityChosen,
+  cityEntered,
   cityOfferDeclined,
+  isCitySwitch,
 } from './citiesSlice';
 export { refreshCities } from './refreshCities';
 export * from './selectors';

@@ -5,7 +5,7 @@ import {
   selectNow,
 } from '@features/device';
 import { stopAll } from '@utils/stopAll';
-import { cityChosen } from './citiesSlice';
+import { cityEntered } from './citiesSlice';
 import { refreshCities } from './refreshCities';
 import { selectCityHere, selectCityListStatus } from './selectors';
 
@@ -29,7 +29,7 @@ export function startCities({ store, watch }: Runtime) {
     }),
     watch(selectCityHere, city => {
       if (city && store.getState().cities.chosenCityId === null) {
-        store.dispatch(cityChosen(city.id));
+        store.dispatch(cityEntered(city.id));
       }
     }),
   );

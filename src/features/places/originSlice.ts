@@ -5,7 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { RootState } from '@app/store';
-import { cityChosen, selectCurrentCity } from '@features/cities';
+import { isCitySwitch, selectCurrentCity } from '@features/cities';
 import { selectPosition } from '@features/location';
 
 /** From further than this, nobody is walking. */
@@ -33,7 +33,8 @@ const originSlice = createSlice({
     },
     originReset: () => initialState,
   },
-  extraReducers: builder => builder.addCase(cityChosen, () => initialState),
+  extraReducers: builder =>
+    builder.addMatcher(isCitySwitch, () => initialState),
 });
 
 export const originReducer = originSlice.reducer;

@@ -2,7 +2,7 @@ import type { City } from '@cheap-eats/domain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import Banner from '@components/Banner';
-import { cityChosen, cityOfferDeclined } from '@features/cities';
+import { cityEntered, cityOfferDeclined } from '@features/cities';
 import { useNames } from '@features/preferences';
 import { useAppDispatch } from '@hooks/useStore';
 
@@ -20,7 +20,7 @@ const CityOffer = ({ city }: CityOfferProps) => {
       message={t('offer.message', { city: name })}
       action={{
         label: t('offer.accept', { city: name }),
-        onPress: () => dispatch(cityChosen(city.id)),
+        onPress: () => dispatch(cityEntered(city.id)),
       }}
       onDismiss={() => dispatch(cityOfferDeclined())}
     />
