@@ -27,7 +27,6 @@ export function findMeals(
   { filters, origin, now, text }: MealQuery,
 ): Uint32Array {
   const ordered = rowsInOrder(columns, origin, filters);
-  const instant = servingInstant(filters, now);
-  const rows = filterRows(columns, ordered, filters, instant);
-  return text ? searchRows(columns, rows, text) : rows;
+  const rows = text ? searchRows(columns, ordered, text) : ordered;
+  return filterRows(columns, rows, filters, servingInstant(filters, now));
 }

@@ -39,8 +39,8 @@ it.each([
   ['category', city => (city.places.category.codes[1] = 1)],
   ['ids', city => (city.places.id[1] = 'b')],
   ['schedule', city => (city.places.schedule[0] = 2)],
-  ['periodSpans', city => (city.schedules.periodSpans[0][3] = 9)],
-  ['periodSpans', city => city.schedules.periodSpans[0].pop()],
+  ['periodSpans', city => (city.schedules.periodSpans[3] = 9)],
+  ['periodSpans', city => city.schedules.periodSpans.pop()],
   ['holiday', city => (city.schedules.holidayHours.values[0] = [-1])],
   ['spans', city => (city.spans[0] = '11:00 26:00')],
 ])('names damage to %s (%#)', (part, damage) => {

@@ -1,7 +1,6 @@
 import type { Restaurant } from '../records/index.ts';
 import { decodeRestaurant } from './columns/decode.ts';
-import { parseCityColumns } from './columns/parse.ts';
-import type { CityColumns } from './columns/schema.ts';
+import { parseCityColumns, type CityTables } from './columns/parse.ts';
 import { countLeading } from './countLeading.ts';
 
 /** One version of one city. Rows count from 0, in the order of their ids. */
@@ -9,7 +8,7 @@ export interface CityIndex {
   readonly cityId: string;
   readonly version: number;
   readonly size: number;
-  readonly columns: CityColumns;
+  readonly columns: CityTables;
   idAt(row: number): string;
   /** Builds a new record on each call. */
   restaurantAt(row: number): Restaurant;

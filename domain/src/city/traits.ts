@@ -3,7 +3,7 @@ import { addSurcharge, surchargeAt } from '../hours/prices.ts';
 import { BUDGETS, CATEGORIES, MEAL_TIMES } from '../records/index.ts';
 import type { FilterState, MealTime } from '../records/index.ts';
 import { japanMoment } from '../time/index.ts';
-import type { CityColumns } from './columns/schema.ts';
+import type { CityTables } from './columns/parse.ts';
 import { rememberLast } from './rememberLast.ts';
 import { schedulesServing } from './serving.ts';
 
@@ -39,7 +39,7 @@ function priceBits(priceYen: number): number {
   return bits;
 }
 
-const lastingTraits = rememberLast(({ size, places }: CityColumns) => {
+const lastingTraits = rememberLast(({ size, places }: CityTables) => {
   const { category, mealTimes, priceCondition, priceYen } = places;
   const ofCategory = category.values.map(value => bitsOf([value]));
   const ofHours = mealTimes.values.map(mealBits);
@@ -57,7 +57,7 @@ const lastingTraits = rememberLast(({ size, places }: CityColumns) => {
   return traits;
 });
 
-const traitsAt = rememberLast((city: CityColumns, instant: number) => {
+const traitsAt = rememberLast((city: CityTables, instant: number) => {
   const { schedule, priceCondition, priceYen } = city.places;
   const moment = japanMoment(instant);
   const serving = schedulesServing(city, moment);
@@ -89,7 +89,7 @@ function ruledOutBy({ categories, mealTime, maxPrice }: FilterState): number {
 
 /** The rows that pass the filters, in the order given. A null `instant` means any time. */
 export function filterRows(
-  city: CityColumns,
+  city: CityTables,
   rows: Uint32Array,
   filters: FilterState,
   instant: number | null,

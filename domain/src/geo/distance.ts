@@ -11,23 +11,29 @@ const WALKING_METERS_PER_MINUTE = 80;
 /** Streets are longer than the straight line. */
 const DETOUR_FACTOR = 1.25;
 
-/** Measures the haversine distance from one origin to any number of points. */
-export function metersFrom(originLat: number, originLng: number) {
-  const halfRadians = RADIANS_PER_DEGREE / 2;
-  const cosOrigin = cos(originLat * RADIANS_PER_DEGREE);
-  const diameter = 2 * EARTH_RADIUS_METERS;
-
-  return (lat: number, lng: number) => {
-    const north = sin((lat - originLat) * halfRadians);
-    const east = sin((lng - originLng) * halfRadians);
-    const haversine =
-      north * north + cosOrigin * cos(lat * RADIANS_PER_DEGREE) * east * east;
-    return diameter * asin(haversine < 1 ? sqrt(haversine) : 1);
+/** The point on a globe of radius 1. */
+export function onGlobe({ lat, lng }: LatLng) {
+  const fromAxis = cos(lat * RADIANS_PER_DEGREE);
+  return {
+    x: fromAxis * cos(lng * RADIANS_PER_DEGREE),
+    y: fromAxis * sin(lng * RADIANS_PER_DEGREE),
+    z: sin(lat * RADIANS_PER_DEGREE),
   };
 }
 
-export const haversineMeters = (from: LatLng, to: LatLng) =>
-  metersFrom(from.lat, from.lng)(to.lat, to.lng);
+/**
+ * The haversine of an angle is the square of half its chord. Lists are sorted
+ * by that chord, so in this form their order agrees with this to the last digit.
+ */
+export function haversineMeters(from: LatLng, to: LatLng): number {
+  const a = onGlobe(from);
+  const b = onGlobe(to);
+  const dx = b.x - a.x;
+  const dy = b.y - a.y;
+  const dz = b.z - a.z;
+  const halfChord = sqrt(dx * dx + dy * dy + dz * dz) / 2;
+  return 2 * EARTH_RADIUS_METERS * asin(Math.min(1, halfChord));
+}
 
 /** The direction to set off in, clockwise from north: 0 up to 360. */
 export function bearingDegrees(from: LatLng, to: LatLng): number {

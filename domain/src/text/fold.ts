@@ -1,52 +1,77 @@
-/** Old and variant kanji that shop signs keep, each followed by its everyday form. */
+const KATAKANA_SHIFT = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+
+const PUNCTUATION =
+  '\t\n\r!"#$%&()*+,-./:;<=>?@[\\]^_`{|}‐–—―−“”、。「」『』【】・';
+const SILENT = "'‘’ー〜~";
+
+/** Each pair is a rarer form, such as shop signs keep, then the everyday one. */
 const VARIANT_PAIRS =
   '𠮷吉 髙高 﨑崎 嵜崎 邊辺 邉辺 齋斎 齊斉 澤沢 濱浜 濵浜 廣広 國国 櫻桜 龍竜 壽寿 ' +
   '麵麺 嶋島 德徳 萬万 榮栄 藏蔵 燒焼 鐵鉄 圓円 來来 樂楽 寶宝 龜亀 黑黒 醬醤 舘館 ' +
-  '眞真 惠恵 瀧滝 冨富 條条 與与 驛駅 鷄鶏 靜静 會会 橫横 兒児 繩縄';
+  '眞真 惠恵 瀧滝 冨富 條条 與与 驛駅 鷄鶏 靜静 會会 橫横 兒児 繩縄 ' +
+  'ぁあ ァあ ヶけ ヵか ぢじ ヂじ づず ヅず';
 
-const plainForms = new Map(
-  `${VARIANT_PAIRS} ぁあ ゖけ ゕか ぢじ づず`
-    .split(' ')
-    .map(pair => [pair.slice(0, -1), pair.slice(-1)]),
+const range = (first: number, last: number) =>
+  Array.from({ length: last - first + 1 }, (_, i) =>
+    String.fromCodePoint(first + i),
+  );
+
+const ACCENTED_LATIN = range(0xe0, 0x17e);
+const KATAKANA = range(0x30a1, 0x30f4);
+const GLYPH_SELECTORS = [...range(0xfe00, 0xfe0f), ...range(0xe0100, 0xe011f)];
+
+const each = (characters: Iterable<string>, fold: (one: string) => string) =>
+  Array.from(characters, one => [one, fold(one)] as const);
+
+const replacements = new Map([
+  ...each(ACCENTED_LATIN, letter => letter.normalize('NFD').charAt(0)),
+  ...each(KATAKANA, kana =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_SHIFT),
+  ),
+  ...each(PUNCTUATION, () => ' '),
+  ...each([...SILENT, ...GLYPH_SELECTORS], () => ''),
+  ...VARIANT_PAIRS.split(' ').map(
+    pair => [pair.slice(0, -1), pair.slice(-1)] as const,
+  ),
+]);
+
+// One pattern for them all: each pass over a city's text is slow with no JIT.
+const REPLACED = new RegExp(
+  `[${[...replacements.keys()].join('').replace(/[-\\\]]/g, '\\$&')}]`,
+  'gu',
 );
 
-const VARIANTS = new RegExp([...plainForms.keys()].join('|'), 'g');
-const KATAKANA = /[ァ-ヶ]/g;
-const KATAKANA_SHIFT = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-
-// Accents, glyph selectors, apostrophes and long-vowel dashes, but not the dash
-// of a house number. Kana's voicing marks stay: ぎふ is not きふ.
-const MARKS =
-  /[\u0300-\u036f]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]|['’]|[ー〜~](?!\d)/g;
-const SEPARATORS = /[\t\r!-/:-@[-`{-~‐-‧−、。〈-〟・ー]/g;
-const JAPANESE_BEFORE_LATIN = /[ぁ-鿿](?=[a-z])/g;
-
-/** Folds each line of a text. Punctuation becomes a space. */
-export const foldLines = (text: string) =>
+const foldCharacters = (text: string) =>
   text
-    .normalize('NFKD')
-    .replace(MARKS, '')
-    .normalize('NFC')
+    .normalize('NFKC')
     .toLowerCase()
-    .replace(KATAKANA, kana =>
-      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_SHIFT),
-    )
-    .replace(VARIANTS, variant => plainForms.get(variant) ?? variant)
+    // In a house number it is a dash.
+    .replace(/ー(?=\d)/g, ' ')
+    .replace(REPLACED, character => replacements.get(character)!)
     // Always a long vowel, so that うどん is no part of ぎゅうどん.
-    .replaceAll('ゅう', 'ゅ')
-    .replace(JAPANESE_BEFORE_LATIN, '$& ')
-    .replace(SEPARATORS, ' ');
+    .replaceAll('ゅう', 'ゅ');
+
+const LONG_VOWELS =
+  /([おこごそぞとどのほぼぽもよょろ])[うお]|([くぐすずつぬふぶぷむゆる])う|(o)[ou]|(u)u/g;
+
+/** Kyouto and きょうと lose the long vowel that English spelling leaves out. */
+export const shortenVowels = (folded: string) =>
+  folded.replace(LONG_VOWELS, '$1$2$3$4');
+
+/**
+ * For Japanese as written. Latin letters after it start a word. Vowels stay,
+ * because the う of まるとうどん is no long vowel.
+ */
+export const foldWritten = (text: string) =>
+  foldCharacters(text).replace(/[a-z](?<=[ぁ-鿿].)/g, ' $&');
+
+/** For readings and English. "Nishi-Ginza" is both one word and its second. */
+export const foldSpoken = (text: string) =>
+  shortenVowels(foldCharacters(text.replace(/-([a-z]+)/gi, '$1 $1')));
 
 /**
  * One form for texts that differ only in width, case, accents, kana script,
  * variant kanji or punctuation. For comparing, never for showing.
  */
 export const foldText = (text: string) =>
-  foldLines(text).replace(/\s+/g, ' ').trim();
-
-const LONG_VOWELS =
-  /([おこごそぞとどのほぼぽもよょろ])[うお]|([くぐすずつぬふぶぷむゆゅる])う|(o)[ou]|(u)u/g;
-
-/** Kyouto and きょうと lose the long vowel that English spelling leaves out. */
-export const shortenVowels = (folded: string) =>
-  folded.replace(LONG_VOWELS, '$1$2$3$4');
+  foldWritten(text).replace(/\s+/g, ' ').trim();

@@ -1,51 +1,41 @@
-import { foldLines, shortenVowels } from './fold.ts';
-
 /** Many texts folded as one string, which is far cheaper to make, hold and scan. */
 export interface TextList {
-  /** One line for each text. Every word has a space before it. */
-  lines: string;
-  lineEnds: Uint32Array;
+  /** Every word has a space before it. */
+  joined: string;
+  ends: Uint32Array;
 }
 
-type Texts = readonly (string | null)[];
+// PostgreSQL cannot store this character, so no published text holds it.
+const END = '\0';
 
-function toTextList(texts: Texts, fold: (lines: string) => string): TextList {
-  const joined = texts.map(text => text?.replaceAll('\n', ' ')).join('\n ');
-  const lines = fold(` ${joined}\n`);
-  const lineEnds = new Uint32Array(texts.length);
-  for (let line = 0, end = -1; line < texts.length; line++) {
-    end = lines.indexOf('\n', end + 1);
-    lineEnds[line] = end;
+export function toTextList(
+  texts: readonly (string | null)[],
+  fold: (text: string) => string,
+): TextList {
+  const joined = fold(` ${texts.join(`${END} `)}${END}`);
+  const ends = new Uint32Array(texts.length);
+  for (let i = 0, end = -1; i < texts.length; i++) {
+    end = joined.indexOf(END, end + 1);
+    ends[i] = end;
   }
-  return { lines, lineEnds };
+  return { joined, ends };
 }
 
-/** For written Japanese, where the う of まるとうどん starts a word. */
-export const writtenList = (texts: Texts) => toTextList(texts, foldLines);
-
-/** "Nishi-Ginza" is found both as one word and from its second. */
-const joinHyphens = (text: string) => text.replace(/-([^\s-]+)/g, '$1 $1');
-
-/** For readings and English, where long vowels and hyphens come and go. */
-export const spokenList = (texts: Texts) =>
-  toTextList(texts, lines => shortenVowels(foldLines(joinHyphens(lines))));
-
-/** For each text, 1 if it holds any of the spellings. */
-export function textsHolding(
-  { lines, lineEnds }: TextList,
+/** Sets `marks` to 1 for each text that holds any of the spellings. */
+export function markTexts(
+  { joined, ends }: TextList,
   spellings: string[],
-): Uint8Array {
-  const holds = new Uint8Array(lineEnds.length);
+  marks: Uint8Array,
+) {
   for (const spelling of spellings) {
-    let line = 0;
-    let found = lines.indexOf(spelling);
+    let i = 0;
+    let found = joined.indexOf(spelling);
     while (found !== -1) {
-      while (lineEnds[line]! < found) {
-        line++;
+      while (ends[i]! < found) {
+        i++;
       }
-      holds[line] = 1;
-      found = lines.indexOf(spelling, lineEnds[line]);
+      marks[i] = 1;
+      found = joined.indexOf(spelling, ends[i]! + 1);
     }
   }
-  return holds;
 }

@@ -1,10 +1,12 @@
 import type {
+  LatLng,
   Restaurant,
   Schedule,
   TimeSpan,
   Weekday,
 } from '../../records/index.ts';
-import type { CityColumns } from './schema.ts';
+import { rememberLast } from '../rememberLast.ts';
+import type { CityTables } from './parse.ts';
 import { valueAt } from './shared.ts';
 
 function decodeSpan(text: string): TimeSpan {
@@ -14,43 +16,44 @@ function decodeSpan(text: string): TimeSpan {
   return lastOrder ? { open, close, lastOrder } : { open, close };
 }
 
-type Present<T> = { [Field in keyof T]?: NonNullable<T[Field]> };
+const spansOf = rememberLast((city: CityTables) => city.spans.map(decodeSpan));
 
-const withoutNulls = <T extends object>(fields: T) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== null),
-  ) as Present<T>;
-
-export function decodeSchedule(
-  { schedules, spans }: CityColumns,
-  row: number,
-): Schedule {
-  const spanAt = (code: number) => decodeSpan(spans[code]!);
+export function decodeSchedule(city: CityTables, row: number): Schedule {
+  const { schedules } = city;
+  const spans = spansOf(city);
+  const spanAt = (code: number) => spans[code]!;
   const days = valueAt(schedules.periodDays, row);
+  const start = schedules.periodStarts[row]!;
   return {
-    hours: schedules.periodSpans[row]!.map((code, i) => ({
-      day: Number(days[i]) as Weekday,
-      ...spanAt(code),
+    hours: days.split('').map((day, i) => ({
+      day: Number(day) as Weekday,
+      ...spans[schedules.periodSpans[start + i]!]!,
     })),
-    ...withoutNulls({
-      holidayHours: valueAt(schedules.holidayHours, row)?.map(spanAt) ?? null,
-      holidayEveHours:
-        valueAt(schedules.holidayEveHours, row)?.map(spanAt) ?? null,
-      closures: valueAt(schedules.closures, row),
-      hoursNote: valueAt(schedules.hoursNote, row),
-    }),
+    holidayHours: valueAt(schedules.holidayHours, row)?.map(spanAt),
+    holidayEveHours: valueAt(schedules.holidayEveHours, row)?.map(spanAt),
+    closures: valueAt(schedules.closures, row) ?? undefined,
+    hoursNote: valueAt(schedules.hoursNote, row) ?? undefined,
   };
 }
 
-export function decodeRestaurant(city: CityColumns, row: number): Restaurant {
+export const positionAt = ({ places }: CityTables, row: number): LatLng => ({
+  lat: places.lat[row]!,
+  lng: places.lng[row]!,
+});
+
+const withoutUndefined = (record: Restaurant) =>
+  Object.fromEntries(
+    Object.entries(record).filter(([, value]) => value !== undefined),
+  ) as Restaurant;
+
+export function decodeRestaurant(city: CityTables, row: number): Restaurant {
   const { places } = city;
-  return {
+  return withoutUndefined({
     id: places.id[row]!,
     cityId: city.cityId,
     nameJa: places.nameJa[row]!,
     nameEn: places.nameEn[row]!,
-    lat: places.lat[row]!,
-    lng: places.lng[row]!,
+    ...positionAt(city, row),
     category: valueAt(places.category, row),
     priceYen: places.priceYen[row]!,
     priceSource: 'menu',
@@ -59,13 +62,11 @@ export function decodeRestaurant(city: CityColumns, row: number): Restaurant {
     addressText: places.addressText[row]!,
     updatedAt: valueAt(places.updatedAt, row),
     ...decodeSchedule(city, places.schedule[row]!),
-    ...withoutNulls({
-      nameKana: places.nameKana[row],
-      chain: valueAt(places.chain, row),
-      dishJa: valueAt(places.dishJa, row),
-      dishEn: valueAt(places.dishEn, row),
-      priceCondition: valueAt(places.priceCondition, row),
-      sample: valueAt(places.sample, row) || null,
-    }),
-  };
+    nameKana: places.nameKana[row] ?? undefined,
+    chain: valueAt(places.chain, row) ?? undefined,
+    dishJa: valueAt(places.dishJa, row) ?? undefined,
+    dishEn: valueAt(places.dishEn, row) ?? undefined,
+    priceCondition: valueAt(places.priceCondition, row) ?? undefined,
+    sample: valueAt(places.sample, row) || undefined,
+  });
 }

@@ -31,7 +31,7 @@ function encodeSchedules(places: Schedule[]) {
   );
   const schedules = {
     periodDays: share(distinct.map(row => row.periodDays)),
-    periodSpans: distinct.map(row => row.periodSpans),
+    periodSpans: distinct.flatMap(row => row.periodSpans),
     holidayHours: share(distinct.map(row => row.holidayHours)),
     holidayEveHours: share(distinct.map(row => row.holidayEveHours)),
     closures: share(distinct.map(row => row.closures)),

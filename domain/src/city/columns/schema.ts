@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import { CATEGORIES, MEAL_TIMES, WEEKDAYS } from '../../records/index.ts';
 import {
-  CATEGORIES,
-  MAX_PRICE_YEN,
-  MEAL_TIMES,
-  WEEKDAYS,
-} from '../../records/index.ts';
-import { areCodes, areIntegers, areNumbers, areTexts } from './checks.ts';
+  degreesUpTo,
+  integers,
+  optionalTexts,
+  shared,
+  texts,
+  textsLike,
+} from './cells.ts';
 
 /** Raised when an older app could misread the columns. */
 export const COLUMN_FORMAT = 1;
@@ -44,28 +46,7 @@ export const priceConditionSchema = z.object({
     .optional(),
 });
 
-/** Long columns are checked in place: zod on each cell would dwarf the parse. */
-const column = <T>(isValid: (cells: unknown[]) => boolean) =>
-  z.custom<T[]>(value => Array.isArray(value) && isValid(value));
-
-const texts = column<string>(areTexts);
-const optionalTexts = column<string | null>(cells => areTexts(cells, true));
-const textsLike = (pattern: RegExp) =>
-  column<string>(
-    cells => areTexts(cells) && cells.every(cell => pattern.test(`${cell}`)),
-  );
-
-/** Checked by whichever table the codes point into. */
-const codes = z.custom<number[]>(Array.isArray);
-
-const shared = <T>(values: z.ZodType<T[]>) =>
-  z
-    .object({ values, codes })
-    .refine(table => areCodes(table.codes, table.values.length));
-
-const spanLists = column<number[] | null>(cells =>
-  cells.every(cell => cell === null || Array.isArray(cell)),
-);
+const spanLists = z.array(integers.nullable());
 
 export const cityColumnsSchema = z.object({
   format: z.literal(COLUMN_FORMAT),
@@ -78,9 +59,9 @@ export const cityColumnsSchema = z.object({
     nameEn: texts,
     nameKana: optionalTexts,
     addressText: texts,
-    lat: column<number>(cells => areNumbers(cells, -90, 90)),
-    lng: column<number>(cells => areNumbers(cells, -180, 180)),
-    priceYen: column<number>(cells => areIntegers(cells, 1, MAX_PRICE_YEN)),
+    lat: degreesUpTo(90),
+    lng: degreesUpTo(180),
+    priceYen: integers,
     category: shared(z.array(z.enum(CATEGORIES))),
     chain: shared(optionalTexts),
     dishJa: shared(optionalTexts),
@@ -90,11 +71,11 @@ export const cityColumnsSchema = z.object({
     updatedAt: shared(texts),
     mealTimes: shared(z.array(mealTimes)),
     sample: shared(z.array(z.boolean())),
-    schedule: codes,
+    schedule: integers,
   }),
   schedules: z.object({
     periodDays: shared(textsLike(/^[0-6]*$/)),
-    periodSpans: column<number[]>(cells => cells.every(Array.isArray)),
+    periodSpans: integers,
     holidayHours: shared(spanLists),
     holidayEveHours: shared(spanLists),
     closures: shared(z.array(closuresSchema.nullable())),
@@ -105,4 +86,5 @@ export const cityColumnsSchema = z.object({
   spans: textsLike(SPAN),
 });
 
-export type CityColumns = z.infer<typeof cityColumnsSchema>;
+/** A city as it is published: plain JSON. */
+export type CityColumns = z.input<typeof cityColumnsSchema>;

@@ -1,7 +1,7 @@
 /** A column of few distinct values: row `i` holds `values[codes[i]]`. */
 export interface Shared<T> {
   values: T[];
-  codes: number[];
+  codes: ArrayLike<number>;
 }
 
 /** Numbers distinct values in the order that they are first seen. */
@@ -22,10 +22,10 @@ export function createDictionary<T>() {
   return { values, codeOf };
 }
 
-export function share<T>(column: T[]): Shared<T> {
+export function share<T>(column: T[]) {
   const { values, codeOf } = createDictionary<T>();
   return { values, codes: column.map(codeOf) };
 }
 
 export const valueAt = <T>({ values, codes }: Shared<T>, row: number) =>
-  values[codes[row]!]!;
+  values[codes[row]!] as T;

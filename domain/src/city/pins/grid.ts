@@ -1,71 +1,69 @@
+/* eslint-disable no-bitwise -- Whole numbers and shifts keep this loop cheap with no JIT. */
 import { RADIANS_PER_DEGREE } from '../../geo/distance.ts';
 import type { BoundingBox } from '../../records/index.ts';
-import type { CityColumns } from '../columns/schema.ts';
+import type { CityTables } from '../columns/parse.ts';
 import { rememberLast } from '../rememberLast.ts';
 
-/** Sizes are in screen points. At zoom 0 the world is one tile wide. */
-const TILE_SIZE = 512;
-const CELL_WIDTH = 112;
-const CELL_HEIGHT = 72;
+/** Positions are Web Mercator, in screen points at the deepest zoom. */
+const DEEPEST_ZOOM = 21;
+const WORLD_SIZE = 512 * 2 ** DEEPEST_ZOOM;
 
-const MERCATOR_MAX_LAT = 85.06;
+/** A cell is 128 by 64 screen points. */
+const CELL_WIDTH_BITS = 7;
+const CELL_HEIGHT_BITS = 6;
 
 export interface Viewport {
   bbox: BoundingBox;
   zoom: number;
 }
 
-export interface Cell {
-  column: number;
-  line: number;
-  rows: number[];
-}
+const clamp = (value: number, max: number) =>
+  Math.floor(Math.min(Math.max(value, 0), max));
 
-const worldX = (lng: number) => lng / 360 + 0.5;
+const onWorld = (turns: number) =>
+  clamp((turns + 0.5) * WORLD_SIZE, WORLD_SIZE);
+const worldX = (lng: number) => onWorld(lng / 360);
 const worldY = (lat: number) =>
-  0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
+  onWorld(-Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI));
 
-/** Web Mercator, from 0 to 1. */
-export const worldPositions = rememberLast(({ places }: CityColumns) => ({
-  x: places.lng.map(worldX),
-  y: places.lat.map(worldY),
+export const worldPositions = rememberLast(({ places }: CityTables) => ({
+  x: new Int32Array(places.lng.map(worldX)),
+  y: new Int32Array(places.lat.map(worldY)),
 }));
 
-/** Whole zoom levels only, so that pins hold still during a pinch. */
-export const worldSizeAt = (zoom: number) => TILE_SIZE * 2 ** Math.floor(zoom);
+/** Whole levels only, so that pins hold still during a pinch. */
+export const levelsOut = (zoom: number) =>
+  DEEPEST_ZOOM - clamp(zoom, DEEPEST_ZOOM);
 
-/** The cells that the viewport touches, each whole, so that a pan changes no count. */
+/** The rows of each cell that the viewport touches. Cells are whole, so a pan changes none. */
 export function cellsInView(
-  city: CityColumns,
+  city: CityTables,
   rows: Uint32Array,
   { bbox: [west, south, east, north], zoom }: Viewport,
-): Cell[] {
-  const { floor, max, min } = Math;
+): number[][] {
   const { x, y } = worldPositions(city);
-  const columns = worldSizeAt(zoom) / CELL_WIDTH;
-  const lines = worldSizeAt(zoom) / CELL_HEIGHT;
-  const left = floor(worldX(west) * columns);
-  const top = floor(worldY(min(north, MERCATOR_MAX_LAT)) * lines);
-  const width = floor(worldX(east) * columns) + 1 - left;
-  const height = floor(worldY(max(south, -MERCATOR_MAX_LAT)) * lines) + 1 - top;
+  const toColumn = levelsOut(zoom) + CELL_WIDTH_BITS;
+  const toLine = levelsOut(zoom) + CELL_HEIGHT_BITS;
+  const left = worldX(west) >> toColumn;
+  const right = worldX(east) >> toColumn;
+  const top = worldY(Math.min(north, 90)) >> toLine;
+  const bottom = worldY(Math.max(south, -90)) >> toLine;
+  const width = right - left + 1;
 
-  const cells = new Map<number, Cell>();
+  const cells = new Map<number, number[]>();
   for (let i = 0, size = rows.length; i < size; i++) {
     const row = rows[i]!;
-    const column = floor(x[row]! * columns) - left;
-    if (column < 0 || column >= width) {
-      continue;
-    }
-    const line = floor(y[row]! * lines) - top;
-    if (line < 0 || line >= height) {
+    const column = x[row]! >> toColumn;
+    const line = y[row]! >> toLine;
+    if (column < left || column > right || line < top || line > bottom) {
       continue;
     }
     const key = line * width + column;
     const cell = cells.get(key);
     if (cell) {
-      cell.rows.push(row);
+      cell.push(row);
     } else {
-      cells.set(key, { column, line, rows: [row] });
+      cells.set(key, [row]);
     }
   }
   return [...cells.values()];

@@ -1,5 +1,6 @@
 import { boxAround, haversineMeters, joinBoxes } from '../../geo/index.ts';
 import type { BoundingBox } from '../../records/index.ts';
+import { positionAt } from '../columns/decode.ts';
 import type { CityIndex } from '../openCity.ts';
 import type { Pin } from './pinsInView.ts';
 
@@ -14,8 +15,8 @@ export interface PinGroup {
 }
 
 export function pinGroup({ columns }: CityIndex, pin: Pin): PinGroup {
-  const { lat, lng, priceYen } = columns.places;
-  const points = pin.rows.map(row => ({ lat: lat[row]!, lng: lng[row]! }));
+  const { priceYen } = columns.places;
+  const points = pin.rows.map(row => positionAt(columns, row));
   return {
     rows: [...pin.rows].sort((a, b) => priceYen[a]! - priceYen[b]! || a - b),
     bbox: points.map(point => boxAround(point, 0)).reduce(joinBoxes),

@@ -1,10 +1,11 @@
 import type { LatLng } from '../../records/index.ts';
+import type { Integers } from '../columns/cells.ts';
 import { valueAt } from '../columns/shared.ts';
 import type { CityIndex } from '../openCity.ts';
 import {
   cellsInView,
+  levelsOut,
   worldPositions,
-  worldSizeAt,
   type Viewport,
 } from './grid.ts';
 
@@ -22,7 +23,7 @@ export interface Pin extends LatLng {
   rows: number[];
 }
 
-function cheapestOf(rows: number[], prices: number[]): number {
+function cheapestOf(rows: number[], prices: Integers): number {
   let cheapest = rows[0]!;
   let lowest = prices[cheapest]!;
   for (let i = 1, size = rows.length; i < size; i++) {
@@ -47,11 +48,11 @@ export function pinsInView(
 ): Pin[] {
   const { lat, lng, priceYen, priceCondition } = columns.places;
   const { x, y } = worldPositions(columns);
-  const pillWidth = PILL_WIDTH / worldSizeAt(viewport.zoom);
-  const pillHeight = PILL_HEIGHT / worldSizeAt(viewport.zoom);
+  const pillWidth = PILL_WIDTH * 2 ** levelsOut(viewport.zoom);
+  const pillHeight = PILL_HEIGHT * 2 ** levelsOut(viewport.zoom);
 
   const groups = cellsInView(columns, rows, viewport)
-    .map(cell => ({ row: cheapestOf(cell.rows, priceYen), members: cell.rows }))
+    .map(members => ({ row: cheapestOf(members, priceYen), members }))
     .sort((a, b) => priceYen[a.row]! - priceYen[b.row]! || a.row - b.row);
 
   const pins: Pin[] = [];

@@ -1,0 +1,69 @@
+// Long columns are checked by indexed loops: zod on each cell would dwarf the parse.
+import { z } from 'zod';
+
+const column = <T>(isSound: (cells: unknown[]) => boolean) =>
+  z.custom<T[]>(value => Array.isArray(value) && isSound(value));
+
+function areTexts(cells: unknown[], orNull = false): boolean {
+  for (let i = 0, size = cells.length; i < size; i++) {
+    if (typeof cells[i] !== 'string' && !(orNull && cells[i] === null)) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export const texts = column<string>(areTexts);
+
+export const optionalTexts = column<string | null>(cells =>
+  areTexts(cells, true),
+);
+
+export const textsLike = (pattern: RegExp) =>
+  column<string>(cells =>
+    cells.every(cell => typeof cell === 'string' && pattern.test(cell)),
+  );
+
+function areBetween(cells: unknown[], min: number, max: number): boolean {
+  for (let i = 0, size = cells.length; i < size; i++) {
+    const cell = cells[i];
+    if (!(typeof cell === 'number' && cell >= min && cell <= max)) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export const degreesUpTo = (max: number) =>
+  column<number>(cells => areBetween(cells, -max, max));
+
+export type Integers = Uint8Array | Uint16Array | Uint32Array;
+
+/** Whole numbers below a limit, in the narrowest array that holds them; else null. */
+export function packIntegers(cells: number[], limit: number): Integers | null {
+  const Narrowest =
+    [Uint8Array, Uint16Array].find(
+      type => limit <= 256 ** type.BYTES_PER_ELEMENT,
+    ) ?? Uint32Array;
+  const packed = new Narrowest(cells);
+  for (let i = 0, size = cells.length; i < size; i++) {
+    const cell = packed[i]!;
+    if (cell !== cells[i] || cell >= limit) {
+      return null;
+    }
+  }
+  return packed;
+}
+
+/** Left for `packIntegers` to check, once their limit is known. */
+export const integers = z.custom<number[]>(Array.isArray);
+
+export const shared = <T>(values: z.ZodType<T[], T[]>) =>
+  z.object({ values, codes: integers }).transform((table, context) => {
+    const codes = packIntegers(table.codes, table.values.length);
+    if (!codes) {
+      context.addIssue('A code has no value');
+      return z.NEVER;
+    }
+    return { values: table.values, codes };
+  });
