@@ -36,6 +36,7 @@ export default defineConfig(({ command }) => ({
       })),
     ],
   },
+  server: { warmup: { clientFiles: ['./frame/main.tsx', './app/main.tsx'] } },
   optimizeDeps: {
     rolldownOptions: {
       moduleTypes,

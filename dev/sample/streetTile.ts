@@ -1,9 +1,14 @@
-import { VectorTile, type VectorTileLayer } from '@mapbox/vector-tile';
+import {
+  VectorTile,
+  type VectorTileFeature,
+  type VectorTileLayer,
+} from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import type { Random } from './random.ts';
 
+const CELLS_ACROSS = 16;
+
 // Lengths are fractions of a zoom 14 tile, which is about 2 km wide in Japan.
-const CELL = 1 / 16;
 const FRONTAGE = 1 / 64;
 const SETBACK = 1 / 200;
 
@@ -30,7 +35,9 @@ export type StreetTile = (
 ) => TilePoint | undefined;
 
 const cellOf = ({ x, y }: TilePoint) =>
-  `${Math.floor(x / CELL)}/${Math.floor(y / CELL)}`;
+  Math.floor(x * CELLS_ACROSS) * CELLS_ACROSS + Math.floor(y * CELLS_ACROSS);
+
+const isOnTile = ({ x, y }: TilePoint) => x > 0 && x < 1 && y > 0 && y < 1;
 
 const lengthOf = ([from, to]: Stretch) =>
   Math.hypot(to.x - from.x, to.y - from.y);
@@ -44,13 +51,17 @@ const stretchesOf = (line: TilePoint[]) =>
   line.slice(1).map((to, index): Stretch => [line[index]!, to]);
 
 const featuresOf = (layer?: VectorTileLayer) =>
-  Array.from({ length: layer?.length ?? 0 }, (_, index) => {
-    const feature = layer!.feature(index);
-    const lines = feature
-      .loadGeometry()
-      .map(line => line.map(point => point.div(feature.extent)));
-    return { tags: feature.properties, stretches: lines.flatMap(stretchesOf) };
-  });
+  layer
+    ? Array.from({ length: layer.length }, (_, index) => layer.feature(index))
+    : [];
+
+const outlineOf = (feature: VectorTileFeature) =>
+  feature
+    .loadGeometry()
+    .flatMap(line => stretchesOf(line.map(point => point.div(feature.extent))));
+
+const isShoppingStreet = ({ properties }: VectorTileFeature) =>
+  SHOPPING_STREETS.has(String(properties.class)) && !properties.brunnel;
 
 /** A point is inside when a ray from it crosses the outline an odd number of times. */
 function encloses(outline: Stretch[], { x, y }: TilePoint) {
@@ -63,14 +74,16 @@ function encloses(outline: Stretch[], { x, y }: TilePoint) {
 }
 
 function frontagesByCell(streets: Stretch[]) {
-  const cells = new Map<string, Stretch[]>();
+  const cells = new Map<number, Stretch[]>();
   for (const street of streets) {
     const count = Math.round(lengthOf(street) / FRONTAGE);
     for (let index = 0; index < count; index++) {
       const from = along(street, index / count);
-      const frontages = cells.get(cellOf(from)) ?? [];
-      frontages.push([from, along(street, (index + 1) / count)]);
-      cells.set(cellOf(from), frontages);
+      if (isOnTile(from)) {
+        const frontages = cells.get(cellOf(from)) ?? [];
+        frontages.push([from, along(street, (index + 1) / count)]);
+        cells.set(cellOf(from), frontages);
+      }
     }
   }
   return cells;
@@ -85,18 +98,15 @@ function doorOn(frontage: Stretch, random: Random): TilePoint {
 
 export function parseStreetTile(bytes: Uint8Array): StreetTile {
   const { layers } = new VectorTile(new PbfReader(bytes));
-  const waters = featuresOf(layers.water);
+  const waters = featuresOf(layers.water).map(outlineOf);
   const cells = frontagesByCell(
     featuresOf(layers.transportation)
-      .filter(
-        ({ tags }) => SHOPPING_STREETS.has(String(tags.class)) && !tags.brunnel,
-      )
-      .flatMap(street => street.stretches),
+      .filter(isShoppingStreet)
+      .flatMap(outlineOf),
   );
   // Beyond its own edges the tile cannot tell land from water.
   const isDry = (point: TilePoint) =>
-    [point.x, point.y].every(value => value > 0 && value < 1) &&
-    !waters.some(water => encloses(water.stretches, point));
+    isOnTile(point) && !waters.some(water => encloses(water, point));
 
   return (near, random) => {
     const frontages = cells.get(cellOf(near));

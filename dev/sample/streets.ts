@@ -1,5 +1,9 @@
 import { boxAround, type LatLng } from '@cheap-eats/domain';
-import { tileCover } from '../../server/src/features/publishing/tileCover.ts';
+import {
+  tileCover,
+  worldX,
+  worldY,
+} from '../../server/src/features/publishing/tileCover.ts';
 import type { TileSource } from '../../server/src/features/publishing/tileSource.ts';
 import type { District } from './districts.ts';
 import type { Random } from './random.ts';
@@ -11,18 +15,20 @@ import {
 
 const ZOOM = 14;
 const TILES_ACROSS = 2 ** ZOOM;
-const RADIANS = Math.PI / 180;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A spot on dry land beside a street close to the point, if there is one. */
 export type Streets = (near: LatLng, random: Random) => LatLng | undefined;
 
 const project = ({ lat, lng }: LatLng): TilePoint => ({
-  x: (0.5 + lng / 360) * TILES_ACROSS,
-  y: (0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)) * TILES_ACROSS,
+  x: worldX(lng) * TILES_ACROSS,
+  y: worldY(lat) * TILES_ACROSS,
 });
 
 const unproject = ({ x, y }: TilePoint): LatLng => ({
-  lat: Math.atan(Math.sinh((0.5 - y / TILES_ACROSS) * 2 * Math.PI)) / RADIANS,
+  lat:
+    Math.atan(Math.sinh((0.5 - y / TILES_ACROSS) * 2 * Math.PI)) /
+    RADIANS_PER_DEGREE,
   lng: (x / TILES_ACROSS - 0.5) * 360,
 });
 

@@ -1,9 +1,10 @@
+import { once } from 'node:events';
+import net from 'node:net';
 import { fileURLToPath } from 'node:url';
 import {
   build,
   createServer,
   preview,
-  type InlineConfig,
   type Plugin,
   type PreviewServer,
   type ViteDevServer,
@@ -51,12 +52,15 @@ const forward = (prefix: string, target: string) => ({
   },
 });
 
-async function serveSource(config: InlineConfig) {
-  const server = await createServer(config);
-  return server.listen().catch(async error => {
-    await server.close();
-    throw error;
+/** Vite finds out only once it has work under way, and then prints pages. */
+async function refuseTakenPort(host: string, port: number) {
+  const probe = net.createServer().listen(port, host);
+  await once(probe, 'listening').catch(() => {
+    throw new OperatorError(
+      `Port ${port} is taken. Stop what uses it, or set PREVIEW_PORT to another.`,
+    );
   });
+  await once(probe.close(), 'close');
 }
 
 export const buildPreview = (outDir: string) =>
@@ -71,28 +75,21 @@ export async function servePreview(options: PreviewOptions) {
     ...forward('/issuer', issuerUrl),
   };
   const address = { host, port, strictPort: true, proxy };
-  try {
-    const server = buildDir
-      ? await preview({
-          ...config,
-          preview: address,
-          build: { outDir: buildDir },
-        })
-      : await serveSource({
-          ...config,
-          server: address,
-          cacheDir: previewCacheDir(port),
-        });
-    const { local, network } = server.resolvedUrls!;
-    return {
-      url: new URL([...local, ...network][0]!).origin,
-      close: () => server.close(),
-    };
-  } catch (error) {
-    throw String(error).includes('already in use')
-      ? new OperatorError(
-          `Port ${port} is taken. Stop what uses it, or set PREVIEW_PORT to another.`,
-        )
-      : error;
-  }
+  await refuseTakenPort(host, port);
+  const server = buildDir
+    ? await preview({
+        ...config,
+        preview: address,
+        build: { outDir: buildDir },
+      })
+    : await serveSource({
+        ...config,
+        server: address,
+        cacheDir: previewCacheDir(port),
+      });
+  const { local, network } = server.resolvedUrls!;
+  return {
+    url: new URL([...local, ...network][0]!).origin,
+    close: () => server.close(),
+  };
 }
