@@ -11,9 +11,7 @@ import Store from 'lucide-react-native/icons/store';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '@app/theme';
-import Icon from '@components/Icon';
+import IconTile from '@components/IconTile';
 
 const glyphs: Record<Category, LucideIcon> = {
   ramen: Soup,
@@ -32,17 +30,8 @@ interface CategoryIconProps {
   category: Category;
 }
 
-const CategoryIcon = ({ category }: CategoryIconProps) => {
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.tile, { backgroundColor: colors.primaryTint }]}>
-      <Icon glyph={glyphs[category]} color="primary" size={22} />
-    </View>
-  );
-};
-
-const styles = StyleSheet.create({
-  tile: { alignSelf: 'flex-start', padding: 10, borderRadius: radius.field },
-});
+const CategoryIcon = ({ category }: CategoryIconProps) => (
+  <IconTile icon={glyphs[category]} />
+);
 
 export default memo(CategoryIcon);

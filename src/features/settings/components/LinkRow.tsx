@@ -5,7 +5,7 @@ import { spacing } from '@app/theme';
 import Icon from '@components/Icon';
 import Text from '@components/Text';
 import Touchable from '@components/Touchable';
-import IconTile from './IconTile';
+import IconTile from '@components/IconTile';
 
 interface LinkRowProps {
   icon: LucideIcon;

@@ -7,7 +7,7 @@ import Text from '@components/Text';
 import TextButton from '@components/TextButton';
 import { useServices } from '@hooks/useServices';
 import { notify } from '@utils/notify';
-import IconTile from './IconTile';
+import IconTile from '@components/IconTile';
 
 interface TopicCardProps {
   icon: LucideIcon;
