@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@cheap-eats/domain';
-import type { MailCatcher } from '../../dev/mailCatcher.ts';
 
 export interface CallOptions {
   body?: unknown;
@@ -8,10 +7,14 @@ export interface CallOptions {
   headers?: Record<string, string>;
 }
 
+interface Inbox {
+  lastCodeFor(email: string): string | undefined | Promise<string>;
+}
+
 export const freshEmail = (host = 'example.com') => `${randomUUID()}@${host}`;
 
 /** Calls the API at `url` over HTTP, and reads sign-in codes from `mail`. */
-export function apiClient(url: string, mail: MailCatcher) {
+export function apiClient(url: string, mail: Inbox) {
   async function call(method: string, path: string, options: CallOptions = {}) {
     const { body, token } = options;
     const response = await fetch(url + path, {
@@ -32,8 +35,8 @@ export function apiClient(url: string, mail: MailCatcher) {
   const requestCode = (email: string) =>
     call('POST', '/auth/otp/request', { body: { email } });
 
-  const verifyCode = (email: string, code = mail.lastCodeFor(email)) =>
-    call('POST', '/auth/otp/verify', { body: { email, code } });
+  const verifyCode = async (email: string, code = mail.lastCodeFor(email)) =>
+    call('POST', '/auth/otp/verify', { body: { email, code: await code } });
 
   /** Signs in by e-mail. The session's own `call` sends its token. */
   async function signIn(email = freshEmail()) {
