@@ -16,7 +16,7 @@ import { TokenStream } from '../hours/grammar/TokenStream.ts';
 import type { Span } from '../hours/spans.ts';
 import { HOURS_WORDS } from '../hours/words/tokenize.ts';
 import { word } from '../hours/words/tokens.ts';
-import { writeDays } from '../hours/writeSchedule.ts';
+import { writeDays, writeSpan } from '../hours/writeSchedule.ts';
 import { quote, refuse } from '../problems.ts';
 import { withoutGaps } from '../withoutGaps.ts';
 
@@ -119,7 +119,8 @@ export function writeCondition({
   ].filter(Boolean);
   return [
     limits.length > 0 && `${limits.join(' ')} only`,
-    late && `surcharge ${late.percent}% ${late.from}-${late.to}`,
+    late &&
+      `surcharge ${late.percent}% ${writeSpan({ open: late.from, close: late.to })}`,
   ]
     .filter(Boolean)
     .join('; ');

@@ -18,11 +18,12 @@ const WITH_TAX =
 const TAKEAWAY = /テイクアウト|お?持ち?帰り|軽減税率|take[ -]?(?:away|out)/gi;
 const TAX_RATE = /(?<!\d)(8|10)\s*%/g;
 const DECORATION =
-  /価格|円|yen|jpy|[¥\\()[\]・:、]|\.0+(?![\d])(?<!\.000)|\.?[-−ー―]\s*(?=$|\()/gi;
+  /価格|円|yen|jpy|[¥\\()[\]・:、]|\.0+(?!\d)(?<!\.000)|\.?[-−ー―]\s*(?=$|\()/gi;
 const APPROXIMATE =
   /約|およそ|前後|程度|[くぐ]らい|位|ほど|円台|about|approx|around|roughly|ish|ca\.|[?≈≒]/i;
 const RANGE =
   /[~〜]|から|より|まで|以[上下内]|未満|from|up to|under|\d\D{0,2}(?:[-–—−ー]|to)\D{0,2}\d|\+$/i;
+const RESTATED = /\d[^\d/・、]*[(税]\D*\d/;
 const AMOUNT = /\d+(?:[,.]\d+)*/g;
 
 /** One exact price. Anything less is refused, never guessed. */
@@ -44,7 +45,8 @@ export function parsePrice(typed: string): TypedPrice {
   );
   const beforeTax = text.search(BEFORE_TAX) >= 0;
   const withTax = text.search(WITH_TAX) >= 0;
-  const isPair = (beforeTax || withTax) && differByTax(amounts);
+  const isPair =
+    (beforeTax || withTax) && RESTATED.test(text) && differByTax(amounts);
   if (amounts.length > 1 && !isPair) refuseAs('holds two prices or more');
 
   const yen = Math.max(0, ...amounts);

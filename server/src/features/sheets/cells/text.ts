@@ -6,6 +6,7 @@ const MAX_LINE_LENGTH = 300;
 const UNTIDY =
   /[\p{Cc}\p{Cf}\p{Cs}\p{M}\u00a0\u2000-\u200a\u202f\ufffd-\uffff]/u;
 const DAMAGED = /(?![\t\r\n])[\p{Cc}\p{Cs}\ufffd-\uffff]/u;
+const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|NUM|NULL|DIV\/0|ERROR)!)$/;
 const DASHES_ONLY = /^[-‐–—―−ー－]+$/;
 
 /** A cell's text, or '' where it is empty or struck out with a dash. */
@@ -19,6 +20,7 @@ export function cellText(value: unknown): string {
   const typed = String(value ?? '');
   limitLength(typed, MAX_CELL_LENGTH);
   const text = (UNTIDY.test(typed) ? tidy(typed) : typed).trim();
+  if (FORMULA_ERROR.test(text)) refuse(`holds the spreadsheet error ${text}`);
   return DASHES_ONLY.test(text) ? '' : text;
 }
 

@@ -5,7 +5,7 @@ import {
   type Schedule,
   WEEKDAYS,
 } from '@cheap-eats/domain';
-import { blame } from '../problems.ts';
+import { blame, refuse } from '../problems.ts';
 import { withoutGaps } from '../withoutGaps.ts';
 import { SUNDAY } from './days.ts';
 import { closedDaysOf, type Closing } from './grammar/closings.ts';
@@ -42,6 +42,8 @@ export function parseSchedule(hoursCell: string, closedCell: string): Schedule {
     if (hasHours) {
       checkEveryDay(week, groups, closings);
       closeDays(week, closings);
+    } else if (closings.some(({ kind }) => kind === 'mealLimit')) {
+      refuse('has no value, but the closed days speak of a meal');
     }
     const spoken = daysSpokenOf(week, groups, closings);
     const closures = closings.flatMap(closing => toClosure(closing) ?? []);

@@ -37,7 +37,20 @@ export function toTimeSpans(spans: readonly Span[]): TimeSpan[] {
     else if (span.close > last.close)
       [last.close, last.lastOrder] = [span.close, span.lastOrder];
   }
-  return joined.map(toTimeSpan);
+  return joined.flatMap(splitAtNoon).map(toTimeSpan);
+}
+
+/** A period holds 24 hours at most, so 0時から翌2時 takes two. */
+function splitAtNoon(span: Span): Span[] {
+  const { open, close, lastOrder = close } = span;
+  const needsTwo =
+    close - open > MINUTES_PER_DAY && open < NOON && lastOrder > NOON;
+  return needsTwo
+    ? [
+        { open, close: NOON },
+        { ...span, open: NOON },
+      ]
+    : [span];
 }
 
 /** Checks spans that came as data, and puts them as text would have. */

@@ -64,13 +64,13 @@ export function writeDays(days: readonly Weekday[]): string {
     .join(', ');
 }
 
-const writeSpans = (spans: TimeSpan[]) =>
-  spans
-    .map(
-      ({ open, close, lastOrder }) =>
-        `${open}-${close}${lastOrder ? ` (LO ${lastOrder})` : ''}`,
-    )
-    .join(', ');
+const writeSpans = (spans: TimeSpan[]) => spans.map(writeSpan).join(', ');
+
+export function writeSpan({ open, close, lastOrder }: TimeSpan): string {
+  // From 10:00 on, no leading zero shows that the clock has 24 hours.
+  const nextDay = close <= open && close >= '10:00' ? ' next day' : '';
+  return `${open}-${close}${nextDay}${lastOrder ? ` (LO ${lastOrder})` : ''}`;
+}
 
 function writeClosure(closure: Closure): string {
   if (closure.kind === 'dates') {

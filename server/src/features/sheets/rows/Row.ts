@@ -44,7 +44,17 @@ export class Row {
 
   /** An unquoted comma, as in 1,000, moves every later cell under the wrong heading. */
   checkWidth(): void {
-    if (this.cells.slice(this.layout.headings.length).some(Boolean)) {
+    const { headings, columns } = this.layout;
+    const extra = this.cells.slice(headings.length);
+    const afterPrice =
+      this.cells[
+        (columns.get('priceYen') ?? columns.get('priceBeforeTax') ?? Infinity) +
+          1
+      ];
+    if (
+      extra.some(Boolean) ||
+      (extra.length > 0 && /^\d{3}/.test(String(afterPrice)))
+    ) {
       refuse(
         'has more cells than there are headings: put quotation marks round a cell that holds a comma',
       );

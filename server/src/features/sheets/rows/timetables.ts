@@ -48,7 +48,7 @@ export function createTimetableReader(): TimetableReader {
 
 function readTimetable(row: Row): Timetable {
   const isListed = LIST_FIELDS.some(field => Array.isArray(row.raw(field)));
-  const schedule = isListed ? readListed(row) : readTyped(row);
+  const schedule = isListed ? checkListed(readListed(row)) : readTyped(row);
   return withoutGaps({
     ...schedule,
     hoursNote: readNote(row) ?? schedule.hoursNote,
@@ -99,6 +99,28 @@ function readListed(row: Row): Schedule {
     holidayEveHours: spansOf('holidayEveHours'),
     closures: nonEmpty(row.structure('closures', STRUCTURES.closures)),
   };
+}
+
+function checkListed(schedule: Schedule): Schedule {
+  const { hours, holidayHours, holidayEveHours, closures = [] } = schedule;
+  if (
+    hours.length === 0 &&
+    (nonEmpty(holidayHours) ?? nonEmpty(holidayEveHours))
+  ) {
+    refuse('must be known for a place to have holiday hours', 'hours');
+  }
+  for (const closure of closures) {
+    if (
+      closure.kind === 'weekday' &&
+      !hours.some(({ day }) => day === closure.day)
+    ) {
+      refuse(
+        `must list day ${closure.day}, which opens when it is a holiday`,
+        'hours',
+      );
+    }
+  }
+  return schedule;
 }
 
 const nonEmpty = <T>(list?: T[]) => (list?.length ? list : undefined);

@@ -16,6 +16,15 @@ export class TokenStream {
     return this.position >= this.tokens.length;
   }
 
+  get inEnglish(): boolean {
+    return /[a-z]{3}/i.test(this.cell);
+  }
+
+  /** Whether the token before this one is of one of these kinds. */
+  follows(...kinds: Kind[]): boolean {
+    return kinds.some(kind => this.peek(-1)?.kind === kind);
+  }
+
   peek(ahead = 0): Token | undefined {
     return this.tokens[this.position + ahead];
   }

@@ -18,12 +18,15 @@ export function minutesOf({ hour, minute, half, nextDay }: Time): number {
 }
 
 /** Undefined where the times are impossible, or could be read in two ways. */
-export function spanBetween(from: Time, to: Time): Span | undefined {
+export function spanBetween(
+  from: Time,
+  to: Time,
+  inEnglish: boolean,
+): Span | undefined {
   const open = openingMinutes(from, to);
   if (open === undefined || open >= MINUTES_PER_DAY) return undefined;
-  const close = closingMinutes(from, open, to);
-  if (close === undefined || close - open > MINUTES_PER_DAY) return undefined;
-  return { open, close };
+  const close = closingMinutes(from, open, to, inEnglish);
+  return close === undefined ? undefined : { open, close };
 }
 
 /** In "5–10 PM" the one PM serves both ends, but "9–10 PM" may start in the morning. */
@@ -40,22 +43,30 @@ function closingMinutes(
   from: Time,
   open: number,
   to: Time,
+  inEnglish: boolean,
 ): number | undefined {
   const plain = minutesOf(to);
   if (plain > open) return isUnclearTwelve(to, open) ? undefined : plain;
-  if (to.half === 'pm' && plain !== open) return undefined;
-  if (!lacksHalf(to)) return nextAfter(open, plain);
+  if (plain === open && !(from.half && lacksHalf(to)))
+    return nextAfter(open, plain);
+  if (!lacksHalf(to)) return closingAfter(open, to);
 
   // As in 午後5時〜10時.
   if (from.half === 'pm')
     return plain + NOON > open ? plain + NOON : nextAfter(open, plain);
   const mayMeanAfternoon =
-    from.half === 'am' || (to.style === 'bare' && lacksHalf(from));
-  // 11:00-10:00 is likelier a 12-hour clock than a day of 23 hours.
-  const mayMeanEvening = lacksHalf(from) && to.hour >= 8 && plain !== open;
-  return mayMeanAfternoon || mayMeanEvening
-    ? undefined
-    : nextAfter(open, plain);
+    from.half === 'am' ||
+    (lacksHalf(from) && (inEnglish || to.style === 'bare'));
+  return mayMeanAfternoon ? undefined : closingAfter(open, to);
+}
+
+/** Without 翌, 17:00-10:00 is likelier a 12-hour clock, and 22:00-17:00 a slip. */
+export function closingAfter(open: number, time: Time): number | undefined {
+  const plain = minutesOf(time);
+  if (plain > open) return plain;
+  const mayMeanEvening =
+    lacksHalf(time) && time.hour >= 8 && plain + NOON > open;
+  return mayMeanEvening || plain >= NOON ? undefined : nextAfter(open, plain);
 }
 
 /** People write 午後12時 for midnight as well as for noon. */

@@ -25,6 +25,7 @@ export function leadWithDays(phrases: Phrase[]): Phrase[] {
       recent.push(phrase);
       return;
     }
+    if (isRemark(phrase, phrases)) refuse(`${quote(phrase.text)} has no hours`);
     const isBracketed = phrases[index + 1]?.kind === ')';
     const start = startOfReach(phrase, recent, isBracketed && !allFollow);
     const reach = recent
@@ -40,6 +41,12 @@ export function leadWithDays(phrases: Phrase[]): Phrase[] {
   });
   return [...settled, ...recent];
 }
+
+/** 土日営業 and 土日は通し do not shut the other days, and a lone 月曜 may be the closed day. */
+const isRemark = (days: Days, phrases: Phrase[]) =>
+  !days.limits &&
+  (/は|通[し常]|営業|open/i.test(days.text) ||
+    phrases.filter(isDays).flatMap(each => each.days).length === 1);
 
 function isLeftOver(after: Phrase[]): boolean {
   const next = after.find(phrase => !isMark(phrase));

@@ -6,6 +6,8 @@ import { parseDates } from './parseDates.ts';
 import { parseDays, selectDays } from './parseDays.ts';
 import type { TokenStream } from './TokenStream.ts';
 
+const DENIABLE = ['days', 'date', 'season', 'note', 'nthWeekday'] as const;
+
 /** closedList := item (and? item | shift)* */
 export function parseClosedList(tokens: TokenStream): Closing[] | undefined {
   const list: Closing[] = [];
@@ -37,15 +39,33 @@ function parseNextItem(tokens: TokenStream) {
 }
 
 function parseItem(tokens: TokenStream): Closing[] | undefined {
-  if (tokens.take('neverClosed')) return [{ kind: 'never' }];
-  const note = tokens.take('note')?.note;
-  if (note) return [{ kind: 'note', note }];
   return (
+    parseNever(tokens) ??
+    parseNote(tokens) ??
     parseSeason(tokens) ??
     parseDates(tokens) ??
     parseNth(tokens) ??
     parseWeekly(tokens)
   );
+}
+
+export function parseNever(tokens: TokenStream): Closing[] | undefined {
+  if (!tokens.sees('neverClosed')) return undefined;
+
+  // 年末年始無休 and お盆休みなし deny a closure that has just been read.
+  const back = tokens.follows('closed') ? -2 : -1;
+  if (DENIABLE.some(kind => tokens.peek(back)?.kind === kind))
+    tokens.fail(tokens.position + back);
+  tokens.take('neverClosed');
+  return [{ kind: 'never' }];
+}
+
+export function parseNote(tokens: TokenStream): Closing[] | undefined {
+  // 日曜不定休 closes on some Sundays, not on all.
+  if (tokens.follows('days') && /^不定休?$/.test(tokens.peek()?.text ?? ''))
+    tokens.fail(tokens.position - 1);
+  const note = tokens.take('note')?.note;
+  return note && [{ kind: 'note', note }];
 }
 
 function parseWeekly(tokens: TokenStream): Closing[] | undefined {

@@ -1,7 +1,6 @@
-import { DAY_KINDS } from '../days.ts';
 import type { Closing } from './closings.ts';
 import { parseClosedList, parseShift } from './parseClosed.ts';
-import { isYearly, parseMealLimit } from './parseClosedRemark.ts';
+import { parseMealLimit } from './parseClosedRemark.ts';
 import { TokenStream } from './TokenStream.ts';
 
 /** In the closed-days cell, whatever is named is closed. */
@@ -14,40 +13,43 @@ export function parseClosedCell(cell: string): Closing[] {
     closings.push(
       ...(tokens.attempt(parseOpenDaily) ??
         tokens.attempt(parseClosedMeal) ??
-        parseList(tokens, closings)),
+        parseList(tokens, closings.at(-1))),
     );
   }
 }
 
 function parseOpenDaily(tokens: TokenStream): Closing[] | undefined {
+  const openFirst = tokens.take('open');
   const isDaily =
-    tokens.take('open') && tokens.take('days')?.days === DAY_KINDS;
+    tokens.take('days')?.daily && (openFirst ?? tokens.take('open'));
   return isDaily ? [{ kind: 'never' }] : undefined;
 }
 
 /** Outside brackets, 月曜、日曜の夜 may shut all of Monday, so only one day is accepted. */
 function parseClosedMeal(tokens: TokenStream): Closing[] | undefined {
-  const isSetApart =
-    tokens.sees('meal') || ['(', 'aside'].includes(tokens.peek(-1)?.kind ?? '');
+  const isSetApart = tokens.sees('meal') || tokens.follows('(', 'aside');
   const limit = parseMealLimit(tokens, { closedIsImplied: true });
   return limit && (isSetApart || limit.days.length === 1) ? [limit] : undefined;
 }
 
-function parseList(tokens: TokenStream, earlier: Closing[]): Closing[] {
+function parseList(tokens: TokenStream, previous?: Closing): Closing[] {
   const start = tokens.position;
+  // Brackets after a weekday narrow it, as in 水曜（夏季） and 日曜（不定休）.
+  const isAddition =
+    tokens.sees('note') && /他|あり|有/.test(tokens.peek()?.text ?? '');
+  if (tokens.follows('(') && previous?.kind === 'weekday' && !isAddition)
+    tokens.fail();
+
   const announced = tokens.take('except');
   const list = parseClosedList(tokens) ?? tokens.fail(start);
   const isException = announced ?? tokens.take('excepted');
-  const all = [...earlier, ...list];
 
   // 無休（元日を除く） closes on that day, but 月曜（元日を除く） would open on it.
-  const never = all.some(closing => closing.kind === 'never');
-  if (isException && !never) tokens.fail(start);
-  if (
-    never &&
-    !announced &&
-    list.filter(closing => !isYearly(closing)).length > 4
-  )
+  const isOtherwiseOpen =
+    previous?.kind === 'never' || tokens.sees('neverClosed');
+  if (isException && !isOtherwiseOpen) tokens.fail(start);
+  const saysNever = isOtherwiseOpen || list[0]?.kind === 'never';
+  if (saysNever && !announced && list.some(({ kind }) => kind === 'weekday'))
     tokens.fail(start);
 
   tokens.take('closed');

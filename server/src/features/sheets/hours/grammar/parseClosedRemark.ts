@@ -1,17 +1,21 @@
 import { WEEKDAYS } from '@cheap-eats/domain';
 import type { Closing, MealLimit } from './closings.ts';
-import { parseClosedList, parseShift } from './parseClosed.ts';
+import {
+  parseClosedList,
+  parseNever,
+  parseNote,
+  parseShift,
+} from './parseClosed.ts';
 import { parseDays, selectDays } from './parseDays.ts';
 import type { TokenStream } from './TokenStream.ts';
 
-export const isYearly = ({ kind }: Closing) =>
+const isYearly = ({ kind }: Closing) =>
   kind === 'dates' || kind === 'note' || kind === 'never';
 
 /** Closed days among opening hours, where a word must say that they are closed. */
 export function parseClosedRemark(tokens: TokenStream): Closing[] | undefined {
-  if (tokens.take('neverClosed')) return [{ kind: 'never' }];
-  const note = tokens.take('note')?.note;
-  if (note) return [{ kind: 'note', note }];
+  const remark = parseNever(tokens) ?? parseNote(tokens);
+  if (remark) return remark;
 
   const limit = tokens.attempt(() =>
     parseMealLimit(tokens, { closedIsImplied: false }),
@@ -57,15 +61,15 @@ function parseClosedFirst(tokens: TokenStream): Closing[] | undefined {
 /** As in "月曜定休", "Sun: Closed" and "元日を除く". */
 function parseClosedLast(tokens: TokenStream): Closing[] | undefined {
   const start = tokens.position;
-  const followsTime = tokens.peek(-1)?.kind === 'time';
+  const followsTime = tokens.follows('time');
   const list = parseClosedList(tokens);
   if (!list) return undefined;
   if (list.every(isYearly) && tokens.take('excepted')) return list;
 
   tokens.take('only');
-  const isOnNextLine = tokens.take('break');
+  const isApart = tokens.take('break') ?? tokens.take('and');
   if (!tokens.take('closed')) return undefined;
-  if (isOnNextLine && !tokens.done && !tokens.sees('break')) return undefined;
+  if (isApart && !tokens.done && !tokens.sees('break')) return undefined;
 
   // In 11:00-22:00 Mon-Fri, Sun closed, the hours claim some of the days.
   if (followsTime && list.filter(({ kind }) => kind === 'weekday').length > 3)

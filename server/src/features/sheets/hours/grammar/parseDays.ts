@@ -2,10 +2,12 @@ import { type DayKind, isWeekday, weekdayRange } from '../days.ts';
 import type { Token } from '../words/tokens.ts';
 import type { TokenStream } from './TokenStream.ts';
 
-export interface DayList {
+interface DayList {
   days: readonly DayKind[];
   /** It says 平日, which leaves out holidays. */
-  workdays: boolean;
+  workdays?: boolean;
+  /** It says 毎日, which takes in holidays without naming them. */
+  daily?: boolean;
 }
 
 /** With no `days`, it is every day in question but the `excluded`. */
@@ -13,7 +15,7 @@ export interface DaySelection extends DayList {
   excluded: readonly DayKind[];
 }
 
-const NO_DAYS: DayList = { days: [], workdays: false };
+const NO_DAYS: DayList = { days: [] };
 
 /** selection := exclusion list? | list (exclusion | "(" exclusion ")")? */
 export function parseDays(tokens: TokenStream): DaySelection | undefined {
@@ -45,6 +47,7 @@ function parseDayList(tokens: TokenStream): DayList | undefined {
   return {
     days: [...new Set([...days, ...rest.days])],
     workdays: first.workdays ?? rest.workdays,
+    daily: first.daily && rest === NO_DAYS,
   };
 }
 

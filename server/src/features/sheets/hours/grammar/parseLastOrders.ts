@@ -8,7 +8,7 @@ import type { TokenStream } from './TokenStream.ts';
  */
 export function parseLastOrders(tokens: TokenStream): Timing | undefined {
   // A lone time in brackets after the hours is a last order too.
-  let announced = tokens.peek(-1)?.kind === '(' && tokens.sees('time', ')');
+  let announced = tokens.follows('(') && tokens.sees('time', ')');
   let forDrinks = false;
   let found = false;
   const times: Time[] = [];

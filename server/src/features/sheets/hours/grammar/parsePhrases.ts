@@ -38,7 +38,7 @@ export function parsePhrases(cell: string): Phrase[] {
     tokens.skip('and', 'open');
     if (tokens.done) return phrases;
     const start = tokens.position;
-    const content = parseContent(tokens) ?? tokens.fail();
+    const content = parseContent(tokens) ?? tokens.fail(start);
     phrases.push({ text: tokens.textSince(start), ...content });
   }
 }
@@ -72,6 +72,7 @@ function parseDaysPhrase(tokens: TokenStream): DaysPhrase | undefined {
   const selection = parseDays(tokens);
   if (!selection) return undefined;
   const only = onlyBefore ?? tokens.take('only');
+  tokens.take('open');
   return {
     kind: 'days',
     ...selection,

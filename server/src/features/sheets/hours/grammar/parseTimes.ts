@@ -36,7 +36,7 @@ export function parseSpan(tokens: TokenStream): TypedSpan | undefined {
 
   tokens.take('until');
   const span =
-    spanBetween(from, to) ??
+    spanBetween(from, to, tokens.inEnglish) ??
     refuse(
       `${quote(tokens.textSince(start))} is unclear: write it like 17:00-02:00`,
     );
@@ -61,12 +61,14 @@ export function parsePause(tokens: TokenStream): Timing | undefined {
   return after && endsThere ? { kind: 'pause', span } : undefined;
 }
 
-/** oneEnd := to time until? | time until | from time | time to */
+/** oneEnd := to time until? | time until | from time | time (to | from) */
 export function parseOneEnd(tokens: TokenStream): Timing | undefined {
   const before = tokens.take('to') ?? tokens.take('from');
   const time = parseTime(tokens);
   if (!time) return undefined;
   if (tokens.take('until') || before?.kind === 'to')
     return { kind: 'closes', time };
-  return before || tokens.take('to') ? { kind: 'opens', time } : undefined;
+  return before || tokens.take('to') || tokens.take('from')
+    ? { kind: 'opens', time }
+    : undefined;
 }

@@ -1,6 +1,5 @@
 import { WEEKDAYS } from '@cheap-eats/domain';
 import { quote, refuse } from '../../problems.ts';
-import { DAY_KINDS, type DayKind, isWeekday } from '../days.ts';
 import type { Span } from '../spans.ts';
 import type { Meal } from '../words/tokens.ts';
 import { type Closing, closedDaysOf } from './closings.ts';
@@ -88,17 +87,12 @@ class Scoper {
     if (this.fresh.days) this.refuseUnused();
     const enclosing = this.outer.at(-1)?.group?.days ?? WEEKDAYS;
     const days = selectDays(selection, enclosing);
-    const isDaily = selection.days.length === DAY_KINDS.length;
-    const group = {
-      ...selection,
-      days: isDaily ? days.filter(isWeekday) : days,
-      spans: [],
-    };
+    const isDaily = selection.daily && selection.excluded.length === 0;
 
     if (!selection.adds) this.ledBy ??= 'days';
     const keepsMeal =
       this.ledBy === 'meals' || this.fresh.meal || this.scope.within;
-    this.scope.group = days.length === DAY_KINDS.length ? undefined : group;
+    this.scope.group = isDaily ? undefined : { ...selection, days, spans: [] };
     this.scope.meal = keepsMeal ? this.scope.meal : undefined;
     this.scope.ownsMeal = Boolean(this.fresh.meal);
     this.fresh.days = selection.text;
@@ -110,7 +104,7 @@ class Scoper {
     );
     if (days.length === 0 || days.length === WEEKDAYS.length)
       this.refuseUnused(text);
-    this.nameDays({ days, excluded: [], workdays: false, text });
+    this.nameDays({ days, excluded: [], text });
   }
 
   private nameMeal(meal: Meal, text: string): void {
@@ -142,7 +136,7 @@ class Scoper {
     const [limit] = closings;
     const next = later.find(({ kind }) => kind !== '(');
     if (limit?.kind === 'mealLimit' && limit.only && next?.kind === 'span') {
-      this.nameDays({ days: limit.days, excluded: [], workdays: false, text });
+      this.nameDays({ days: limit.days, excluded: [], text });
       this.nameMeal(limit.meal, text);
     }
   }

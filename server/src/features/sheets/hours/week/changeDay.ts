@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY } from '@cheap-eats/domain';
-import { lacksHalf, minutesOf } from '../grammar/clock.ts';
+import { closingAfter, lacksHalf, minutesOf } from '../grammar/clock.ts';
 import type { Rule } from '../grammar/toRules.ts';
-import { holds, nextAfter, NOON, overlap, type Span } from '../spans.ts';
+import { holds, NOON, overlap, type Span } from '../spans.ts';
 import type { Time } from '../words/tokens.ts';
 import { addSpan, type Sitting } from './addSpan.ts';
 
@@ -91,7 +91,9 @@ function closeAt(
   const [first] = sittings;
   if (!first || (first.twelveHour && lacksHalf(time))) return undefined;
 
-  const close = nextAfter(first.open, minutesOf(time));
+  const close = closingAfter(first.open, time);
+  if (close === undefined) return undefined;
+
   const last = sittings.findLast(sitting => sitting.open < close);
   return day.flatMap(sitting => {
     if (!sittings.includes(sitting)) return sitting;

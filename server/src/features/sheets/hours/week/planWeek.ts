@@ -3,6 +3,7 @@ import { quote, refuse } from '../../problems.ts';
 import { DAY_KINDS, type DayKind, isWeekday, SUNDAY } from '../days.ts';
 import type { MealLimit } from '../grammar/closings.ts';
 import type { Rule } from '../grammar/toRules.ts';
+import { holds } from '../spans.ts';
 import type { Meal } from '../words/tokens.ts';
 import type { Sitting } from './addSpan.ts';
 import { changeDay } from './changeDay.ts';
@@ -36,7 +37,7 @@ export function planWeek(rules: readonly Rule[]): Week {
       : (rule.group?.days ?? DAY_KINDS);
     const changed = days.map(day => changeDay(week[day], rule));
     const isIgnored = (day: DayKind, index: number) =>
-      !changed[index] && isWeekday(day);
+      !changed[index] && (week[day].length > 0 || !isWeekday(day));
     if (!changed.some(Boolean) || (rule.fresh.days && days.some(isIgnored))) {
       refuse(
         `${quote(rule.text)} lacks an opening or closing time, or is outside the hours before it`,
@@ -44,7 +45,22 @@ export function planWeek(rules: readonly Rule[]): Week {
     }
     days.forEach((day, index) => (week[day] = changed[index] ?? week[day]));
   }
+  DAY_KINDS.forEach(day => refuseUnclearGap(week[day]));
   return week;
+}
+
+/** "11:00-21:00 ランチ11:00-14:00 ディナー17:00-21:00" may or may not shut in between. */
+function refuseUnclearGap(day: Sitting[]): void {
+  const meals = day.filter(sitting => sitting.meal);
+  for (const { open, close } of day.filter(sitting => !sitting.meal)) {
+    const last = meals.find(meal => meal.close === close && meal.open > open);
+    const followsGap = last && !meals.some(meal => holds(meal, last.open));
+    if (followsGap && meals.some(meal => meal.open === open)) {
+      refuse(
+        'gives hours for the whole day, and meals with a gap between them: keep one or the other',
+      );
+    }
+  }
 }
 
 /** A cell's one last order speaks of every day if it comes after ※, or as "30分前". */

@@ -1,13 +1,6 @@
-import type { Weekday } from '@cheap-eats/domain';
+import { type Weekday, WEEKDAYS } from '@cheap-eats/domain';
 import { MONTH, monthNumber } from '../../cells/months.ts';
-import {
-  DAY_KANJI,
-  DAY_KINDS,
-  DAY_NAMES,
-  SATURDAY,
-  SUNDAY,
-  weekdayAt,
-} from '../days.ts';
+import { DAY_KANJI, DAY_NAMES, SATURDAY, SUNDAY, weekdayAt } from '../days.ts';
 import { type Word, word } from './tokens.ts';
 
 export const DAY_JA = `[${DAY_KANJI}](?:曜(?:日(?!曜))?)?`;
@@ -63,9 +56,10 @@ export const DAY_WORDS = [
   word(/週末|weekends?/, { kind: 'days', days: [SATURDAY, SUNDAY] }),
   word(/毎日|全日|全曜日|daily|every ?day|7 days(?: a week)?/, {
     kind: 'days',
-    days: DAY_KINDS,
+    days: WEEKDAYS,
+    daily: true,
   }),
-  word(/祝[祭休]?日?|祭日|(?:public |national )?hol(?:iday)?s?|PH/, {
+  word(/祝祭?日?|祝休日|祭日|(?:public |national )?hol(?:iday)?s?|PH/, {
     kind: 'days',
     days: ['holiday'],
   }),

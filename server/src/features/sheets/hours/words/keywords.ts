@@ -11,7 +11,7 @@ const KEYWORDS: [Keyword, string | RegExp][] = [
     /[\r\n;|。.]\s*|(?:通常)?営業(?:時間|日(?![曜祝・]))|(?:opening |business )?hours/,
   ],
   ['aside', /[※*]|ただし|但し|なお|備考|but/],
-  ['from', /from|after|opens? at/],
+  ['from', /from|after|opens? at|開店|オープン/],
   ['to', `${DASH}+|から|より|以降|to|till?|until|thru|through|closes at`],
   ['until', /まで|迄|閉店/],
   ['only', /のみ|限定|だけ|only/],
@@ -39,11 +39,17 @@ const KEYWORDS: [Keyword, string | RegExp][] = [
     'lastOrder',
     /L\.?\s?\/?O\.?|O\.?S\.?|ラスト・?オーダー?|オーダーストップ|最終(?:入店|受付|注文|オーダー)(?:時間)?|last (?:orders?|entry|call)/,
   ],
+  // Listing sites add these tags, which repeat what the hours say.
+  [
+    'filler',
+    /(?:(?:ランチ|朝食|日曜|始発まで)営業|夜1[02]時以降入店可)(?=、|\s*$|\s+定休)|店内(?:飲食)?(?=[:\s]*\d)/,
+  ],
+  ['particle', /は|の|on/],
   ['food', /お?料理|お?食事|フード|food|F(?=\s*[.:]?\s*(?:\d|L\.?O))\.?/],
   ['drink', /ドリンク|お?飲み?物|drinks?|D(?=\s*[.:]?\s*(?:\d|L\.?O))\.?/],
   [
     'filler',
-    /[^\S\r\n]+|[:=[\]【】<>〈〉《》〔〕「」■□●○◆◇▼▽★☆◎]|\.\.\.|は|の|です|通し(?:営業)?|通常|on|at|the/,
+    /[^\S\r\n]+|[:=[\]【】<>〈〉《》〔〕「」■□●○◆◇▼▽★☆◎]|\.\.\.|です|通し(?:営業)?|通常|at|the/,
   ],
 ];
 

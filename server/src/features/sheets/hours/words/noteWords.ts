@@ -27,12 +27,12 @@ export const NOTE_WORDS = [
   ),
   note(
     `${BUILDING}(?:に準(?:ずる|じる|じます|ず|拠)|に(?:よる|従う)|[とに]同じ)|(?:same as|follows) (?:the )?(?:building|facility|mall)`,
-    'Closed when its building is closed.',
-    '休業は施設に準じます。',
+    "Follows its building's opening days and hours.",
+    '営業日・営業時間は施設に準じます。',
   ),
   note(
     '(?:ランチ|スープ|麺|そば|蕎麦|食材|材料|ネタ|商品)?[がは]?(?:売り?切れ?|完売|[無な]くなり|終わり|切れ)(?:次第|しだい)、?(?:終了|閉店)|(?:or )?(?:until|closes when) sold out',
-    'Closes early when sold out.',
+    'May sell out early.',
     '売り切れ次第終了します。',
   ),
   note(

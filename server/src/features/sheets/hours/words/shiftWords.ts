@@ -2,7 +2,7 @@ import type { HolidayShift } from '@cheap-eats/domain';
 import { DAY_EN, DAY_JA, weekdayNamed } from './dayWords.ts';
 import { word } from './tokens.ts';
 
-const HOLIDAY = '(?:祝[祭休]?日?|祭日|休日)';
+const HOLIDAY = '(?:祝祭?日?|祭日|祝?休日)';
 const IF_HOLIDAY = `(?:(?<from>${DAY_JA})が?|定休日が)?${HOLIDAY}(?:(?:の|(?:に[あ当]たる|と重なる|と重なった))(?:場合|時|とき|際)は?|なら|は)[、,\\s]*`;
 const BUT_OPEN = '(?:営業し?[、,・\\s]*)?';
 const CLOSES =

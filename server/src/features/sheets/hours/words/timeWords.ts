@@ -3,7 +3,7 @@ import { type Time, word } from './tokens.ts';
 
 const NEXT_DAY = '(?<next>翌[日朝]?\\s*)?';
 // 夜 says "p.m." only at the end of a range; before one it labels dinner.
-const PREFIX = `(?<prefix>午前|午後|[ap]\\.?m\\.?|(?<=(?:${DASH}|から)\\s*翌?)(?:深夜|夜中|早?朝|昼|夕方|夜))?\\s*`;
+const PREFIX = `(?:(?<prefix>午前|午後|[ap]\\.?m\\.?|(?<=(?:${DASH}|から)\\s*翌?)(?:深夜|夜中|早?朝|昼|夕方|夜))\\s*)?`;
 const DIGITS =
   '(?<hour>\\d\\d?)(?<rest>\\s?:\\s?(?<colon>\\d\\d)(?::00)?|\\.(?<dot>[0-5][05])|時(?!間)(?:(?<kanji>\\d\\d?)(?:分|(?![\\d時:]))|(?<halfPast>半))?)?(?!\\d)';
 const SUFFIX =

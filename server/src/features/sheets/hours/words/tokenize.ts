@@ -27,8 +27,16 @@ export function tokenize(cell: string, words: readonly Word[]): Token[] {
     if (token.kind !== 'filler') tokens.push(token);
     start += token.text.length;
   }
-  return tokens;
+  // One between days narrows them (祝日の月曜, 夏季は月曜). It stays, and no rule accepts it.
+  return tokens.filter(
+    ({ kind }, index) =>
+      kind !== 'particle' ||
+      (namesDays(tokens[index - 1]) && namesDays(tokens[index + 1])),
+  );
 }
+
+const namesDays = (token?: Token) =>
+  ['days', 'nthWeekday', 'season'].includes(token?.kind ?? '');
 
 function longestWord(
   cell: string,

@@ -41,6 +41,7 @@ export type Keyword =
   | 'lastOrder'
   | 'food'
   | 'drink'
+  | 'particle'
   | 'filler';
 
 export type Meaning =
@@ -49,7 +50,7 @@ export type Meaning =
   | { kind: 'beforeClose'; minutes: number }
   | { kind: 'percent'; percent: number }
   /** `workdays` is 平日, which leaves out holidays. */
-  | { kind: 'days'; days: readonly DayKind[]; workdays?: true }
+  | { kind: 'days'; days: readonly DayKind[]; workdays?: true; daily?: true }
   | { kind: 'nthWeekday'; day: Weekday; nths: number[] }
   | { kind: 'date'; month?: number; day: number }
   /** `from` and `to` are the weekdays that the words name, if any. */
