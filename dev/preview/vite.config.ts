@@ -1,9 +1,12 @@
+import { createRequire } from 'node:module';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import aliases from '../../aliases.js';
 import { worklets } from './workletsPlugin.ts';
 
 const root = import.meta.dirname;
+const aliases: Record<string, string> = createRequire(import.meta.url)(
+  '../../aliases.js',
+);
 
 // Libraries keep their own web builds in `.web` files.
 const plainExtensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];

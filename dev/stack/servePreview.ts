@@ -82,11 +82,11 @@ export async function servePreview(options: PreviewOptions) {
         preview: address,
         build: { outDir: buildDir },
       })
-    : await serveSource({
+    : await createServer({
         ...config,
         server: address,
         cacheDir: previewCacheDir(port),
-      });
+      }).then(created => created.listen());
   const { local, network } = server.resolvedUrls!;
   return {
     url: new URL([...local, ...network][0]!).origin,

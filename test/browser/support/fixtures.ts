@@ -1,4 +1,3 @@
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its pattern. */
 import { test as base, expect } from '@playwright/test';
 import { connectBackend, type Backend } from './backend.ts';
 import { chromiumOptions } from './chromium.ts';
