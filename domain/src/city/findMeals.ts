@@ -27,6 +27,7 @@ export function findMeals(
   { filters, origin, now, text }: MealQuery,
 ): Uint32Array {
   const ordered = rowsInOrder(columns, origin, filters);
+  const instant = servingInstant(filters, now);
   const rows = text ? searchRows(columns, ordered, text) : ordered;
-  return filterRows(columns, rows, filters, servingInstant(filters, now));
+  return filterRows(columns, rows, filters, instant);
 }

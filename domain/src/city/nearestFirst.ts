@@ -39,6 +39,23 @@ function sortedPairs(city: CityTables, origin: LatLng): Int32Array {
   return pairs;
 }
 
+/** The rows of sorted pairs. Those that the rounding left level go by `compare`. */
+function rowsOf(pairs: Int32Array, compare: (a: number, b: number) => number) {
+  const size = pairs.length / 2;
+  const rows = new Uint32Array(size);
+  for (let i = 0, half = 0; i < size; i++, half += 2) {
+    rows[i] = pairs[half]!;
+    if (pairs[half + 1] === pairs[half + 3]) {
+      const first = i;
+      for (; pairs[half + 1] === pairs[half + 3]; half += 2) {
+        rows[++i] = pairs[half + 2]!;
+      }
+      rows.subarray(first, i + 1).sort(compare);
+    }
+  }
+  return rows;
+}
+
 /** Every row by distance, then by row. */
 export const nearestFirst = rememberLast(
   (city: CityTables, lat: number, lng: number) => {
@@ -46,18 +63,6 @@ export const nearestFirst = rememberLast(
     const meters = (row: number) =>
       haversineMeters(origin, positionAt(city, row));
     const exactly = (a: number, b: number) => meters(a) - meters(b) || a - b;
-
-    const pairs = sortedPairs(city, origin);
-    const rows = new Uint32Array(city.size);
-    for (let i = 0, half = 0, tieStart = 0, size = city.size; i < size;) {
-      rows[i++] = pairs[half++]!;
-      if (pairs[half++] !== pairs[half + 1]) {
-        if (i - tieStart > 1) {
-          rows.subarray(tieStart, i).sort(exactly);
-        }
-        tieStart = i;
-      }
-    }
-    return rows;
+    return rowsOf(sortedPairs(city, origin), exactly);
   },
 );

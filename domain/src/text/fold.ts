@@ -41,7 +41,8 @@ const REPLACED = new RegExp(
   'gu',
 );
 
-const foldCharacters = (text: string) =>
+/** Vowels stay, because the う of まるとうどん starts a word. */
+export const foldWritten = (text: string) =>
   text
     .normalize('NFKC')
     .toLowerCase()
@@ -58,16 +59,16 @@ const LONG_VOWELS =
 export const shortenVowels = (folded: string) =>
   folded.replace(LONG_VOWELS, '$1$2$3$4');
 
-/**
- * For Japanese as written. Latin letters after it start a word. Vowels stay,
- * because the う of まるとうどん is no long vowel.
- */
-export const foldWritten = (text: string) =>
-  foldCharacters(text).replace(/[a-z](?<=[ぁ-鿿].)/g, ' $&');
-
 /** For readings and English. "Nishi-Ginza" is both one word and its second. */
 export const foldSpoken = (text: string) =>
-  shortenVowels(foldCharacters(text.replace(/-([a-z]+)/gi, '$1 $1')));
+  shortenVowels(foldWritten(text.replace(/-([a-z]+)/gi, '$1 $1')));
+
+/**
+ * Capitalises each Latin word. Done to both sides of a search, it lets a query
+ * match only from a word's start: otherwise "udon" would find every gyudon.
+ */
+export const markWordStarts = (folded: string) =>
+  folded.replace(/\b[a-z]/g, letter => letter.toUpperCase());
 
 /**
  * One form for texts that differ only in width, case, accents, kana script,

@@ -1,9 +1,9 @@
 import type { CityFacts } from '../records/index.ts';
-import { foldText, shortenVowels } from './fold.ts';
+import { foldText, markWordStarts, shortenVowels } from './fold.ts';
 import { searchWords } from './searchWords.ts';
 
 const keyOf = (...names: string[]) =>
-  ` ${shortenVowels(foldText(names.join(' ')))} `;
+  ` ${markWordStarts(shortenVowels(foldText(names.join(' '))))} `;
 
 /** Lower is better: the whole name, its start, a part of it, then its prefecture. */
 function rankOf(city: CityFacts, words: string[][]): number {
@@ -16,10 +16,10 @@ function rankOf(city: CityFacts, words: string[][]): number {
     prefectureEn,
   );
   const tests = [
-    (spelling: string) => names.includes(` ${spelling.trim()} `),
-    (spelling: string) => names.includes(` ${spelling.trim()}`),
+    (spelling: string) => names.includes(` ${spelling} `),
+    (spelling: string) => names.includes(` ${spelling}`),
     (spelling: string) => names.includes(spelling),
-    (spelling: string) => longNames.includes(` ${spelling.trim()}`),
+    (spelling: string) => longNames.includes(` ${spelling}`),
     (spelling: string) => longNames.includes(spelling),
   ];
   const ranks = words.map(spellings =>

@@ -1,33 +1,34 @@
 import { toHiragana, toRomaji } from 'wanakana';
-import { foldText, shortenVowels } from './fold.ts';
+import { foldText, markWordStarts, shortenVowels } from './fold.ts';
 
 const KANA = /^[ぁ-ゖ]+$/;
+const HALF_TYPED = /^[ぁ-ゖ]+[a-z]{1,2}$/;
 const VOWELS = ['a', 'i', 'u', 'e', 'o'];
 
-/** A half-typed syllable stands for every one that it could become. */
-function readingsOf(word: string): string[] {
-  const typed = word.replace(/m(?=[bmp])/g, 'n');
-  const endings = /[b-df-hj-mp-tv-z]$/.test(typed) ? VOWELS : [''];
-  return endings
-    .map(ending => foldText(toHiragana(typed + ending)))
-    .filter(reading => KANA.test(reading));
-}
+const toKana = (word: string) =>
+  foldText(toHiragana(word.replace(/m(?=[bmp])/g, 'n')));
 
 /** Both Shinbashi and Shimbashi are in use. */
-function romanize(reading: string): string[] {
-  const romaji = foldText(toRomaji(reading));
+function romanize(kana: string): string[] {
+  const romaji = foldText(toRomaji(kana));
   return [romaji, romaji.replace(/n(?=[bmp])/g, 'm')];
 }
 
-/** Latin matches only from a word's start, or "udon" would find every gyudon. */
-const anchor = (text: string) => (/^[a-z]/.test(text) ? ` ${text}` : text);
+function inOtherScripts(word: string): string[] {
+  const kana = toKana(word);
+  if (HALF_TYPED.test(kana)) {
+    // The last syllable stands for every one that it could become.
+    const endings = VOWELS.map(vowel => toKana(word + vowel));
+    return [...endings.filter(text => KANA.test(text)), ...romanize(kana)];
+  }
+  return KANA.test(kana) ? [kana, ...romanize(kana)] : [];
+}
 
 function spellingsOf(word: string): string[] {
-  const readings = readingsOf(word);
-  const written = [word, ...readings, ...readings.flatMap(romanize)];
+  const written = [word, ...inOtherScripts(word)];
   const spellings = new Set([...written, ...written.map(shortenVowels)]);
   // A lone っ has no romaji, and an empty spelling would match everything.
-  return [...spellings].filter(Boolean).map(anchor);
+  return [...spellings].filter(Boolean).map(markWordStarts);
 }
 
 /**

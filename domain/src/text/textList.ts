@@ -1,6 +1,7 @@
+import { markWordStarts } from './fold.ts';
+
 /** Many texts folded as one string, which is far cheaper to make, hold and scan. */
 export interface TextList {
-  /** Every word has a space before it. */
   joined: string;
   ends: Uint32Array;
 }
@@ -12,7 +13,7 @@ export function toTextList(
   texts: readonly (string | null)[],
   fold: (text: string) => string,
 ): TextList {
-  const joined = fold(` ${texts.join(`${END} `)}${END}`);
+  const joined = markWordStarts(fold(texts.join(END) + END));
   const ends = new Uint32Array(texts.length);
   for (let i = 0, end = -1; i < texts.length; i++) {
     end = joined.indexOf(END, end + 1);

@@ -1,4 +1,4 @@
-// Long columns are checked by indexed loops: zod on each cell would dwarf the parse.
+// Long columns are checked in place: zod on each cell would dwarf the parse.
 import { z } from 'zod';
 
 const column = <T>(isSound: (cells: unknown[]) => boolean) =>
@@ -24,10 +24,14 @@ export const textsLike = (pattern: RegExp) =>
     cells.every(cell => typeof cell === 'string' && pattern.test(cell)),
   );
 
-function areBetween(cells: unknown[], min: number, max: number): boolean {
-  for (let i = 0, size = cells.length; i < size; i++) {
-    const cell = cells[i];
-    if (!(typeof cell === 'number' && cell >= min && cell <= max)) {
+/** Small enough to pass as arguments. */
+const CHUNK = 4096;
+
+/** With no JIT, Math.min and Math.max are several times faster than a loop. */
+function areBetween(cells: number[], min: number, max: number): boolean {
+  for (let start = 0; start < cells.length; start += CHUNK) {
+    const chunk = cells.slice(start, start + CHUNK);
+    if (Math.min(...chunk) < min || Math.max(...chunk) > max) {
       return false;
     }
   }
@@ -35,7 +39,11 @@ function areBetween(cells: unknown[], min: number, max: number): boolean {
 }
 
 export const degreesUpTo = (max: number) =>
-  column<number>(cells => areBetween(cells, -max, max));
+  column<number>(cells => cells.every(Number.isFinite)).refine(cells =>
+    areBetween(cells, -max, max),
+  );
+
+export const integers = column<number>(cells => cells.every(Number.isInteger));
 
 export type Integers = Uint8Array | Uint16Array | Uint32Array;
 
@@ -45,18 +53,8 @@ export function packIntegers(cells: number[], limit: number): Integers | null {
     [Uint8Array, Uint16Array].find(
       type => limit <= 256 ** type.BYTES_PER_ELEMENT,
     ) ?? Uint32Array;
-  const packed = new Narrowest(cells);
-  for (let i = 0, size = cells.length; i < size; i++) {
-    const cell = packed[i]!;
-    if (cell !== cells[i] || cell >= limit) {
-      return null;
-    }
-  }
-  return packed;
+  return areBetween(cells, 0, limit - 1) ? new Narrowest(cells) : null;
 }
-
-/** Left for `packIntegers` to check, once their limit is known. */
-export const integers = z.custom<number[]>(Array.isArray);
 
 export const shared = <T>(values: z.ZodType<T[], T[]>) =>
   z.object({ values, codes: integers }).transform((table, context) => {
