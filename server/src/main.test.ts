@@ -61,6 +61,11 @@ test.each([
     { DATABASE_URL: url.replace('_test_', '_none_') },
     'createdb',
   ],
+  [
+    'a malformed address',
+    { DATABASE_URL: 'postgres://user:a#b@localhost/name' },
+    'correct DATABASE_URL',
+  ],
   ['a taken port', { PORT: new URL(mail.url).port }, 'set PORT to another'],
 ])('%s is one line with the fix', async (_, fault, fix) => {
   const { exitCode, stderr } = await spawnServer({ ...settings, ...fault })

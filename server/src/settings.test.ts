@@ -38,6 +38,7 @@ test.each([
   ['AUTH_SECRET', 'hunter2', 'at least 32 random characters'],
   ['PORT', 'http', 'a whole number from 0 to 65535'],
   ['PORT', '70000', 'a whole number from 0 to 65535'],
+  ['TRUST_PROXY', '0.0.0.0/0', "your proxies' addresses"],
   ['TRUST_PROXY', 'nginx', "your proxies' addresses"],
 ])('%s=%s is refused by name, without its value', (name, value, fix) => {
   const attempt = () => read({ [name]: value });

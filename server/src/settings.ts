@@ -19,13 +19,15 @@ const wholeNumber = (min: number, max: number) =>
 // What `true` means. Trusting every hop would let a client name its own address.
 const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
 
-const proxyAddress = z.union([
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-  z.enum(['loopback', 'linklocal', 'uniquelocal']),
-]);
+const proxyAddress = z
+  .union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  ])
+  .refine(address => !address.endsWith('/0'));
 
 // Each message completes "NAME must be".
 const shape = {

@@ -45,10 +45,13 @@ export function preparingPool(pool: pg.Pool): PostgresPool {
   }
 
   return {
-    connect: () =>
-      pool.connect().then(wrap, error => {
+    async connect() {
+      try {
+        return wrap(await pool.connect());
+      } catch (error) {
         throw new DatabaseAwayError(error);
-      }),
+      }
+    },
     end: () => pool.end(),
   };
 }
