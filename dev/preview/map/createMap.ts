@@ -1,6 +1,7 @@
 import {
   MAX_ZOOM,
   MIN_ZOOM,
+  stretchOf,
   type MapImage,
   type MapViewProps,
 } from '@services/mapView';

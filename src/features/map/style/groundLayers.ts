@@ -43,7 +43,7 @@ const line = (
   paint: {
     'line-color': color,
     // prettier-ignore
-    'line-width': ['interpolate', ['exponential', 1.5], ['zoom'], 10, far, 14, middle, 19, near],
+    'line-width': ['interpolate', ['exponential', 1.6], ['zoom'], 10, far, 14, middle, 19, near],
   },
 });
 
@@ -54,8 +54,8 @@ const withEdge = ([far, middle, near]: Widths): Widths => [
 ];
 
 export function groundLayers(colors: MapColors): MapLayer[] {
-  const road: Widths = [0.6, 3.6, 46];
-  const mainRoad: Widths = [1.4, 6, 64];
+  const road: Widths = [0.6, 3.2, 38];
+  const mainRoad: Widths = [1.4, 5, 50];
   const motorway: Widths = [1.4, 3.6, 36];
   const builtUp = hasClass('commercial', 'retail', 'university', 'hospital');
   const waterways = ['river', 'canal', 'stream'];
@@ -65,7 +65,7 @@ export function groundLayers(colors: MapColors): MapLayer[] {
     area('parks', 'landcover', hasClass('grass', 'wood'), colors.park),
     area('water', 'water', aboveGround, colors.water),
     line('waterways', waterways, colors.water, [0.6, 4, 40], 'waterway'),
-    line('streets', STREETS, colors.street, [0, 1.7, 26]),
+    line('streets', STREETS, colors.street, [0, 1.7, 24]),
     line('road-edges', ROADS, colors.roadEdge, withEdge(road)),
     line('main-road-edges', MAIN_ROADS, colors.roadEdge, withEdge(mainRoad)),
     line('roads', ROADS, colors.road, road),

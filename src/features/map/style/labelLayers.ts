@@ -22,6 +22,7 @@ export function labelLayers(colors: MapColors, language: Language): MapLayer[] {
     ...text,
     'symbol-placement': 'line',
     'symbol-spacing': 400,
+    'text-max-angle': 20,
     'text-size': 11,
   } as const;
   const paint = {

@@ -1,5 +1,7 @@
 const light = {
   land: '#F3ECE6',
+  /** Land, thinned, to set small print on. */
+  veil: '#F3ECE6CC',
   builtUp: '#EEE4DC',
   park: '#D8E8CF',
   water: '#BBD8EA',
@@ -16,6 +18,7 @@ export type MapColors = typeof light;
 
 const dark: MapColors = {
   land: '#241D1E',
+  veil: '#241D1ECC',
   builtUp: '#292122',
   park: '#233026',
   water: '#1B2C38',

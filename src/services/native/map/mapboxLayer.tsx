@@ -1,15 +1,17 @@
 import { CircleLayer, FillLayer, LineLayer, SymbolLayer } from '@rnmapbox/maps';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ComponentType } from 'react';
 import type { MapLayer } from '../../mapView';
 
-const components = {
+type LayerProps = Omit<ComponentProps<typeof FillLayer>, 'style'> & {
+  style: object;
+};
+
+const components: Record<MapLayer['type'], ComponentType<LayerProps>> = {
   circle: CircleLayer,
   fill: FillLayer,
   line: LineLayer,
   symbol: SymbolLayer,
 };
-
-type Filter = ComponentProps<typeof FillLayer>['filter'];
 
 const camelCase = (name: string) =>
   name.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase());
@@ -18,7 +20,7 @@ const camelCase = (name: string) =>
 export function mapboxLayer(layer: MapLayer, belowLayerID?: string) {
   const Layer = components[layer.type];
   const properties = Object.entries({ ...layer.layout, ...layer.paint });
-  const style: object = Object.fromEntries(
+  const style = Object.fromEntries(
     properties.map(([name, value]) => [camelCase(name), value]),
   );
   return (
@@ -29,7 +31,7 @@ export function mapboxLayer(layer: MapLayer, belowLayerID?: string) {
       belowLayerID={belowLayerID}
       minZoomLevel={layer.minzoom}
       maxZoomLevel={layer.maxzoom}
-      filter={layer.filter as Filter}
+      filter={layer.filter as LayerProps['filter']}
       style={style}
     />
   );

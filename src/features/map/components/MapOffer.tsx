@@ -1,0 +1,82 @@
+import {
+  boxHolds,
+  haversineMeters,
+  type CityIndex,
+  type LatLng,
+  type Pin,
+} from '@cheap-eats/domain';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { floatingShadow } from '@app/theme';
+import PillButton from '@components/PillButton';
+import { selectCurrentCity } from '@features/cities';
+import { useNames } from '@features/preferences';
+import { useAppDispatch, useAppSelector } from '@hooks/useStore';
+import { cameraOn, clearBox, type Frame } from '../framing';
+import { switchCityInPlace } from '../mapActions';
+import { cameraGlided } from '../mapSlice';
+import type { Matches } from '../matches';
+import { selectCamera, selectCityPannedTo } from '../selectors';
+
+interface MapOfferProps {
+  matches: Matches;
+  pins: Pin[];
+  frame: Frame;
+}
+
+function nearestMatch({ columns }: CityIndex, rows: Uint32Array, from: LatLng) {
+  const { lat, lng } = columns.places;
+  return Array.from(rows, row => ({ lat: lat[row]!, lng: lng[row]! })).reduce(
+    (a, b) => (haversineMeters(from, a) <= haversineMeters(from, b) ? a : b),
+  );
+}
+
+/** The way on from a part of the map that has no pins. */
+const MapOffer = ({ matches: { index, rows }, pins, frame }: MapOfferProps) => {
+  const { t } = useTranslation('map');
+  const dispatch = useAppDispatch();
+  const camera = useAppSelector(selectCamera);
+  const currentCity = useAppSelector(selectCurrentCity);
+  const otherCity = useAppSelector(selectCityPannedTo);
+  const city = useNames(otherCity ?? currentCity).primary;
+
+  if (otherCity) {
+    return (
+      <PillButton
+        small
+        icon={ArrowLeftRight}
+        label={t('switchCity', { city })}
+        onPress={() => dispatch(switchCityInPlace(otherCity.id))}
+        style={styles.offer}
+      />
+    );
+  }
+
+  const clear = clearBox(camera, frame);
+  const isBare = frame.width > 0 && !pins.some(pin => boxHolds(clear, pin));
+  if (!isBare || !index || rows.length === 0) {
+    return null;
+  }
+  const showNearest = () => {
+    const place = nearestMatch(index, rows, camera.center);
+    dispatch(cameraGlided(cameraOn(place, camera.zoom, frame)));
+  };
+  return (
+    <PillButton
+      small
+      tone="outline"
+      icon={MapPin}
+      label={t('showNearest')}
+      onPress={showNearest}
+      style={styles.offer}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  offer: { ...floatingShadow, alignSelf: 'center', maxWidth: '100%' },
+});
+
+export default MapOffer;

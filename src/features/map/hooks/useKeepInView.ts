@@ -1,0 +1,34 @@
+import { boxAround, joinBoxes } from '@cheap-eats/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { useAppDispatch, useAppSelector } from '@hooks/useStore';
+import { MIN_ZOOM } from '@services/mapView';
+import { cameraFitting, cameraRevealing, type Frame } from '../framing';
+import { STREET_ZOOM } from '../mapActions';
+import { cameraGlided } from '../mapSlice';
+import { selectCamera, selectSelection } from '../selectors';
+import type { Preview } from './usePreview';
+
+/** Moves the map so that the card covers neither the selected pin nor the way to it. */
+export function useKeepInView(preview: Preview | null, frame: Frame) {
+  const dispatch = useAppDispatch();
+  const camera = useAppSelector(selectCamera);
+  const selection = useAppSelector(selectSelection);
+
+  const reveal = useEffectEvent(() => {
+    if (!preview) {
+      return;
+    }
+    const { lead, isGuided, guideFrom } = preview;
+    if (isGuided) {
+      const start = guideFrom?.point ?? lead;
+      const way = joinBoxes(boxAround(start, 0), boxAround(lead, 0));
+      const zooms = { min: MIN_ZOOM, max: STREET_ZOOM };
+      dispatch(cameraGlided(cameraFitting(way, frame, zooms)));
+    } else {
+      dispatch(cameraGlided(cameraRevealing(lead, camera, frame)));
+    }
+  });
+
+  const isShown = preview !== null;
+  useEffect(() => reveal(), [selection, isShown, frame.bottom]);
+}
