@@ -1,8 +1,6 @@
-import type { PlainDate } from '@cheap-eats/domain';
 import {
   type ChainMenu,
   type Listing,
-  menuFor,
   menuKey,
   menusByChain,
 } from './menus.ts';
@@ -19,31 +17,39 @@ import { headingOf, type Layout } from './rows/layout.ts';
 import type { Overrides } from './rows/overrides.ts';
 import { type Draft, readDraft } from './rows/readDraft.ts';
 import { readMenuLines } from './rows/readMenuLines.ts';
+import type { Readers } from './rows/readers.ts';
 import type { Row } from './rows/Row.ts';
 import type { RowSink } from './rows/SheetReader.ts';
-import { createTimetableReader } from './rows/timetables.ts';
 
 type Line = Pick<Row, 'layout' | 'number'>;
+
+type Branch = Origin & { line: Line; draft: Draft };
 
 const originOf = ({ layout, number }: Line): Origin => ({
   file: layout.file,
   row: number,
 });
 
-/** Gathers the rows of one import. Places stay drafts until every menu is known. */
+const locate = ({ restaurant, inherits }: Listing, line: Line) => ({
+  restaurant,
+  inherits,
+  file: line.layout.file,
+  row: line.number,
+});
+
+/** Gathers the rows of one import. Branches stay drafts until every menu is known. */
 export class Batch implements RowSink {
   readonly problems: Problem[] = [];
   readonly notices: Problem[] = [];
   /** Those that had a row. */
   readonly layouts = new Set<Layout>();
 
-  private readonly places = new Map<string, Line & { draft: Draft }>();
-  private readonly menuLines = new Map<string, Line & { menu: ChainMenu }>();
-  private readonly readTimetable = createTimetableReader();
+  private readonly places = new Map<string, (Listing & Origin) | Branch>();
+  private readonly menuLines = new Map<string, Origin & { menu: ChainMenu }>();
 
   constructor(
     readonly overrides: Overrides,
-    private readonly today: PlainDate,
+    private readonly readers: Readers,
   ) {}
 
   get menus(): ChainMenu[] {
@@ -62,62 +68,61 @@ export class Batch implements RowSink {
   /** Whether some branch relies on a menu that the files lack. */
   needsStoredMenus(): boolean {
     const menusOf = menusByChain(this.menus);
-    return [...this.places.values()].some(({ draft }) =>
-      hasGaps(draft, menuFor(draft, menusOf(draft.chain))),
+    return [...this.places.values()].some(
+      place =>
+        'draft' in place && hasGaps(place.draft, menusOf(place.draft.chain)),
     );
   }
 
-  /** Completes the drafts, letting go of each so that both never fill memory. */
-  takeListings(storedMenus: readonly ChainMenu[]): (Listing & Origin)[] {
+  completeListings(storedMenus: readonly ChainMenu[]): (Listing & Origin)[] {
     const kept = storedMenus.filter(menu => !this.menuLines.has(menuKey(menu)));
     const menusOf = menusByChain([...kept, ...this.menus]);
     const listings: (Listing & Origin)[] = [];
-    for (const [id, place] of this.places) {
-      this.places.delete(id);
-      this.attempt(place, () => {
-        const { draft, layout, number } = place;
-        const { restaurant, inherits } = completeDraft(
-          draft,
-          menusOf(draft.chain),
+    for (const place of this.places.values()) {
+      if ('draft' in place) {
+        const { line, draft } = place;
+        this.attempt(line, () =>
+          listings.push(
+            locate(completeDraft(draft, menusOf(draft.chain)), line),
+          ),
         );
-        listings.push({ restaurant, inherits, file: layout.file, row: number });
-      });
+      } else {
+        listings.push(place);
+      }
     }
     return listings;
   }
 
   private addPlace(row: Row): void {
-    const draft = readDraft(row, this.today, this.readTimetable);
+    const draft = readDraft(row, this.readers);
     const twin = this.places.get(draft.id);
     if (twin) {
       const what = row.lines('id')
         ? `the id ${quote(draft.id)}`
         : 'the name and position';
-      refuse(`repeats ${what} of ${describeOrigin(originOf(twin))}`, 'id');
+      refuse(`repeats ${what} of ${describeOrigin(twin)}`, 'id');
     }
-    this.places.set(draft.id, {
-      layout: row.layout,
-      number: row.number,
-      draft,
-    });
+    const line = { layout: row.layout, number: row.number };
+    this.places.set(
+      draft.id,
+      draft.chain
+        ? { line, draft, ...originOf(line) }
+        : locate(completeDraft(draft, []), line),
+    );
   }
 
   private addMenus(row: Row): void {
-    const menus = readMenuLines(row, this.today);
+    const menus = readMenuLines(row, this.readers);
     for (const key of menus.map(menuKey)) {
       const twin = this.menuLines.get(key);
       if (twin)
         refuse(
-          `repeats the menu for ${key} of ${describeOrigin(originOf(twin))}`,
+          `repeats the menu for ${key} of ${describeOrigin(twin)}`,
           'chain',
         );
     }
     for (const menu of menus) {
-      this.menuLines.set(menuKey(menu), {
-        layout: row.layout,
-        number: row.number,
-        menu,
-      });
+      this.menuLines.set(menuKey(menu), { menu, ...originOf(row) });
     }
   }
 

@@ -32,6 +32,9 @@ export function refuse(cause: string, field?: Field): never {
   throw Object.assign(new Refusal(cause), { field });
 }
 
+export const isFileFault = (error: unknown): error is Error =>
+  error instanceof Error && 'syscall' in error;
+
 const LONGEST_QUOTE = 60;
 
 export const quote = (text: string) =>

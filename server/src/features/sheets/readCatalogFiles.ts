@@ -11,6 +11,7 @@ import {
   refuse,
 } from './problems.ts';
 import { parseOverrides } from './rows/overrides.ts';
+import { createReaders } from './rows/readers.ts';
 
 export interface ReadOptions {
   now: number;
@@ -37,10 +38,13 @@ export async function readCatalogFiles(
   paths: readonly string[],
   { now, set = [], columns = [], storedMenus = [] }: ReadOptions,
 ): Promise<CatalogFiles> {
-  const batch = new Batch(parseOverrides(set, columns), japanDate(now));
+  const batch = new Batch(
+    parseOverrides(set, columns),
+    createReaders(japanDate(now)),
+  );
   for (const path of paths) await addFile(batch, path);
 
-  const places = batch.takeListings(await loadMenus(storedMenus, batch));
+  const places = batch.completeListings(await loadMenus(storedMenus, batch));
   const listings = places.filter(isWithinBudget);
   const overBudget = places.filter(place => !isWithinBudget(place));
   return {

@@ -14,7 +14,7 @@ import {
 import { parseOneEnd, parseSpan } from '../hours/grammar/parseTimes.ts';
 import { TokenStream } from '../hours/grammar/TokenStream.ts';
 import type { Span } from '../hours/spans.ts';
-import { HOURS_WORDS } from '../hours/words/tokenize.ts';
+import { HOURS_VOCABULARY, vocabularyOf } from '../hours/words/tokenize.ts';
 import { word } from '../hours/words/tokens.ts';
 import { writeDays, writeSpan } from '../hours/writeSchedule.ts';
 import { quote, refuse } from '../problems.ts';
@@ -23,7 +23,7 @@ import { withoutGaps } from '../withoutGaps.ts';
 /** Late-night hours end at 05:00 in Japanese labour law, and chains' surcharges with them. */
 const END_OF_NIGHT = 5 * 60;
 
-const WORDS = [
+const VOCABULARY = vocabularyOf([
   word(
     /深夜(?:料金|割増)?|割り?増し?|加算|増し?|料金|価格|として|[をが]|(?:late[- ]night )?(?:surcharge|fee)|extra/,
     { kind: 'filler' },
@@ -32,12 +32,12 @@ const WORDS = [
     kind: 'percent',
     percent: Number(percent),
   })),
-  ...HOURS_WORDS,
-];
+  ...HOURS_VOCABULARY.words,
+]);
 
 /** condition := (days | meal | percent | lateHours | only)*, as in 平日ランチのみ or "+7% after 22:00". */
 export function parseCondition(text: string): PriceCondition {
-  const tokens: TokenStream = new TokenStream(text, WORDS);
+  const tokens: TokenStream = new TokenStream(text, VOCABULARY);
   const condition: PriceCondition = {};
   let selection: DaySelection | undefined;
   let percent: number | undefined;

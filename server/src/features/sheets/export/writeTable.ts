@@ -6,6 +6,7 @@ import { stringify } from 'csv-stringify';
 import writeXlsxFile from 'write-excel-file/node';
 import { OperatorError } from '../../../OperatorError.ts';
 import { guardText } from '../files/textGuard.ts';
+import { isFileFault } from '../problems.ts';
 import type { Field } from '../rows/fields.ts';
 
 export type Line = Partial<Record<Field, string | number | Date>>;
@@ -31,7 +32,7 @@ export async function writeTable(
   try {
     await write(path, columns, lines);
   } catch (error) {
-    if (!(error instanceof Error && 'syscall' in error)) throw error;
+    if (!isFileFault(error)) throw error;
     throw new OperatorError(`Cannot write ${path} (${error.message}).`);
   }
 }

@@ -11,10 +11,10 @@ const DELIMITERS = [',', '\t', ';'];
 const MAX_ROW_LENGTH = 1_000_000;
 
 /** Reads CSV or TSV, whatever the file's ending says. */
-export async function readDelimited(bytes: Uint8Array, sheet: SheetReader) {
-  refuseTooManyRows(bytes);
+export async function readDelimited(path: string, sheet: SheetReader) {
+  await refuseTooManyRows(path);
   const parser = parse({
-    delimiter: findDelimiter(bytes, sheet),
+    delimiter: await findDelimiter(path, sheet),
     record_delimiter: ['\r\n', '\n', '\r'],
     max_record_size: MAX_ROW_LENGTH,
     relax_column_count: true,
@@ -23,7 +23,7 @@ export async function readDelimited(bytes: Uint8Array, sheet: SheetReader) {
   });
   try {
     await pipeline(
-      Readable.from(decodeText(bytes)),
+      Readable.from(decodeText(path)),
       parser,
       async (lines: AsyncIterable<string[]>) => {
         for await (const cells of lines) sheet.add(cells.map(unguardText));
@@ -38,8 +38,10 @@ export async function readDelimited(bytes: Uint8Array, sheet: SheetReader) {
 }
 
 /** The one that splits some early line into the most known headings. */
-function findDelimiter(bytes: Uint8Array, sheet: SheetReader): string {
-  const [start = ''] = decodeText(bytes);
+async function findDelimiter(path: string, sheet: SheetReader) {
+  const [start = '']: string[] = await Readable.from(decodeText(path))
+    .take(1)
+    .toArray();
   const lines = start.split(/[\r\n]+/, MAX_TITLE_ROWS);
   const score = (delimiter: string) =>
     Math.max(...lines.map(line => sheet.countHeadings(line.split(delimiter))));
@@ -49,11 +51,11 @@ function findDelimiter(bytes: Uint8Array, sheet: SheetReader): string {
 }
 
 /** A rough count, many times faster than parsing up to the limit. */
-function refuseTooManyRows(bytes: Uint8Array): void {
+async function refuseTooManyRows(path: string): Promise<void> {
   let rows = 0;
   let quoted = false;
   let filled = false;
-  for (const piece of decodeText(bytes)) {
+  for await (const piece of decodeText(path)) {
     for (const [run] of piece.matchAll(/["\r\n]|[^\s",;][^"\r\n]*/g)) {
       if (run === '"') quoted = !quoted;
       else if (run !== '\r' && run !== '\n') filled = true;

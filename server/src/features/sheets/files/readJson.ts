@@ -1,3 +1,4 @@
+import { text as readAll } from 'node:stream/consumers';
 import { refuse } from '../problems.ts';
 import { decodeText } from './decodeText.ts';
 import { limitRows } from './limits.ts';
@@ -6,8 +7,8 @@ export const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** A list of records, a single record, or `{"restaurants": [...]}`. */
-export function readJson(bytes: Uint8Array): unknown[] {
-  const json = parseJson([...decodeText(bytes)].join(''));
+export async function readJson(path: string): Promise<unknown[]> {
+  const json = parseJson(await readAll(decodeText(path)));
   const content = isRecord(json) ? (json.restaurants ?? json) : json;
   const records: unknown[] = Array.isArray(content) ? content : [content];
   limitRows(records.length);

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
-import { Refusal, refuse } from '../problems.ts';
+import { isFileFault, Refusal, refuse } from '../problems.ts';
 import { type Layout, planLayout } from '../rows/layout.ts';
 import { Row } from '../rows/Row.ts';
 import { type RowSink, SheetReader } from '../rows/SheetReader.ts';
@@ -15,38 +15,43 @@ const NO_HEADINGS =
 
 /** Hands each row of a file to `sink`. Throws a refusal of the whole file. */
 export async function readRows(path: string, sink: RowSink): Promise<void> {
-  const bytes = await readBytes(path);
-  if (bytes.length === 0) refuse('is empty');
-
-  const ending = extname(path).toLowerCase();
-  if (ending === '.json') return addRecords(path, readJson(bytes), sink);
-  if (WORKBOOK_ENDINGS.includes(ending)) return addWorkbook(path, bytes, sink);
-
-  const sheet = new SheetReader(path, sink);
-  await readDelimited(bytes, sheet);
-  if (!sheet.finish()) refuse(NO_HEADINGS);
-}
-
-async function readBytes(path: string): Promise<Uint8Array> {
   try {
-    limitBytes((await stat(path)).size, 'on disk');
-    return await readFile(path);
+    await addFile(path, sink);
   } catch (error) {
-    if (error instanceof Refusal || !(error instanceof Error)) throw error;
-    return refuse(`cannot be read (${error.message})`);
+    if (!isFileFault(error)) throw error;
+    refuse(`cannot be read (${error.message})`);
   }
 }
 
-async function addWorkbook(path: string, bytes: Uint8Array, sink: RowSink) {
-  const worksheets = (await readWorkbook(bytes)).filter(
+async function addFile(path: string, sink: RowSink): Promise<void> {
+  const { size } = await stat(path);
+  if (size === 0) refuse('is empty');
+  limitBytes(size, 'on disk');
+
+  const ending = extname(path).toLowerCase();
+  if (ending === '.json') return addRecords(path, await readJson(path), sink);
+  if (WORKBOOK_ENDINGS.includes(ending)) return addWorkbook(path, sink);
+
+  const sheet = new SheetReader(path, sink);
+  await readDelimited(path, sheet);
+  if (!sheet.finish()) refuse(NO_HEADINGS);
+}
+
+async function addWorkbook(path: string, sink: RowSink) {
+  const worksheets = (await readWorkbook(await readFile(path))).filter(
     ({ data }) => data.length > 0,
   );
   const skipped: string[] = [];
   for (const { sheet: name, data } of worksheets) {
     const file = worksheets.length > 1 ? `${path} [${name}]` : path;
     const sheet = new SheetReader(file, sink);
-    data.forEach(cells => sheet.add(cells));
-    if (!sheet.finish()) skipped.push(file);
+    try {
+      data.forEach(cells => sheet.add(cells));
+      if (!sheet.finish()) skipped.push(file);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refuse(`worksheet ${name}: ${error.message}`);
+    }
   }
   if (skipped.length === worksheets.length) refuse(NO_HEADINGS);
   for (const file of skipped) {

@@ -6,6 +6,7 @@ import {
   WEEKDAYS,
 } from '@cheap-eats/domain';
 import { blame, refuse } from '../problems.ts';
+import { remember } from '../remember.ts';
 import { withoutGaps } from '../withoutGaps.ts';
 import { SUNDAY } from './days.ts';
 import { closedDaysOf, type Closing } from './grammar/closings.ts';
@@ -13,7 +14,7 @@ import { leadWithDays } from './grammar/leadWithDays.ts';
 import { parseClosedCell } from './grammar/parseClosedCell.ts';
 import { parsePhrases } from './grammar/parsePhrases.ts';
 import { type DayGroup, toRules } from './grammar/toRules.ts';
-import { toTimeSpans } from './spans.ts';
+import { toPeriods, toTimeSpans } from './spans.ts';
 import { checkEveryDay, closeDays } from './week/closeDays.ts';
 import { planWeek, type Week } from './week/planWeek.ts';
 import { closedOnNote } from './words/noteWords.ts';
@@ -21,6 +22,8 @@ import { closedOnNote } from './words/noteWords.ts';
 const UNKNOWN = /^(?:不明|未確認|未定|要確認|情報なし|unknown|n\/a|[?？])$/i;
 
 const known = (cell: string) => (UNKNOWN.test(cell) ? '' : cell);
+
+const readClosedCell = remember(parseClosedCell);
 
 /**
  * Reads an hours cell and a closed-days cell, whole or not at all:
@@ -32,9 +35,11 @@ export function parseSchedule(hoursCell: string, closedCell: string): Schedule {
   );
   const closings = [
     ...remarks,
-    ...blame('closedDays', () => parseClosedCell(known(closedCell))),
+    ...blame('closedDays', () => readClosedCell(known(closedCell))),
   ];
-  const groups = rules.flatMap(rule => rule.group ?? []);
+  const groups = [...new Set(rules.map(rule => rule.group))].filter(
+    group => group !== undefined,
+  );
   const hasHours = rules.length > 0;
 
   return blame('hours', () => {
@@ -48,9 +53,7 @@ export function parseSchedule(hoursCell: string, closedCell: string): Schedule {
     const spoken = daysSpokenOf(week, groups, closings);
     const closures = closings.flatMap(closing => toClosure(closing) ?? []);
     return withoutGaps({
-      hours: WEEKDAYS.flatMap(day =>
-        toTimeSpans(week[day]).map(span => ({ day, ...span })),
-      ),
+      hours: WEEKDAYS.flatMap(day => toPeriods(day, toTimeSpans(week[day]))),
       holidayHours: spoken.has('holiday')
         ? toTimeSpans(week.holiday)
         : undefined,
@@ -74,11 +77,11 @@ function daysSpokenOf(week: Week, groups: DayGroup[], closings: Closing[]) {
     ...closedDaysOf(closings),
   ]);
   // With lunch on 平日 and dinner every day, a holiday is like a Sunday.
-  const isLikeSunday = () =>
-    week.holiday.length > 0 && isDeepStrictEqual(week.holiday, week[SUNDAY]);
-  return groups.some(group => group.workdays) && isLikeSunday()
-    ? spoken.add('holiday')
-    : spoken;
+  const isLikeSunday =
+    groups.some(group => group.workdays) &&
+    week.holiday.length > 0 &&
+    isDeepStrictEqual(week.holiday, week[SUNDAY]);
+  return isLikeSunday ? spoken.add('holiday') : spoken;
 }
 
 function toClosure(closing: Closing): Closure | undefined {
@@ -96,10 +99,9 @@ function toNote(closing: Closing, hasHours: boolean): Bilingual | undefined {
 }
 
 function joinNotes(notes: Bilingual[]): Bilingual | undefined {
-  const inLanguage = (language: keyof Bilingual) => [
-    ...new Set(notes.map(note => note[language])),
-  ];
-  return notes.length > 0
-    ? { en: inLanguage('en').join(' '), ja: inLanguage('ja').join('') }
-    : undefined;
+  if (notes.length === 0) return undefined;
+  return {
+    en: [...new Set(notes.map(note => note.en))].join(' '),
+    ja: [...new Set(notes.map(note => note.ja))].join(''),
+  };
 }

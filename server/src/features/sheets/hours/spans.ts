@@ -1,10 +1,13 @@
 import {
   MINUTES_PER_DAY,
+  type OpeningPeriod,
   type TimeSpan,
+  type Weekday,
   toClockTime,
   toMinutes,
 } from '@cheap-eats/domain';
 import { refuse } from '../problems.ts';
+import { remember } from '../remember.ts';
 
 export const NOON = MINUTES_PER_DAY / 2;
 
@@ -56,6 +59,14 @@ function splitAtNoon(span: Span): Span[] {
 /** Checks spans that came as data, and puts them as text would have. */
 export const tidyTimeSpans = (spans: readonly TimeSpan[]) =>
   toTimeSpans(spans.map(toSpan));
+
+const sharePeriod = remember(
+  (period: OpeningPeriod) => period,
+  ({ day, open, close, lastOrder = '' }) => day + open + close + lastOrder,
+);
+
+export const toPeriods = (day: Weekday, spans: TimeSpan[]) =>
+  spans.map(span => sharePeriod({ day, ...span }));
 
 function toTimeSpan({ open, close, lastOrder }: Span): TimeSpan {
   const span = { open: toClockTime(open), close: toClockTime(close) };

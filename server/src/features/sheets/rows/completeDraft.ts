@@ -15,13 +15,15 @@ import type { Field } from './fields.ts';
 import type { Draft } from './readDraft.ts';
 
 /** Whether a branch needs something that neither its row nor `menu` gives. */
-export function hasGaps({ chain, offer }: Draft, menu?: ChainMenu): boolean {
+export function hasGaps(draft: Draft, menus: readonly ChainMenu[]): boolean {
+  const { offer } = draft;
+  const menu = menuFor(draft, menus);
   const needs = [
     menu ?? (offer.price && offer.checkedAt),
     offer.category ?? menu?.category,
     offer.nameEn ?? menu,
   ];
-  return chain !== undefined && needs.includes(undefined);
+  return needs.includes(undefined);
 }
 
 export function completeDraft(
@@ -50,7 +52,7 @@ export function completeDraft(
   const priceCheckedAt =
     offer.checkedAt ?? menu?.priceCheckedAt ?? lacking('priceCheckedAt');
 
-  const restaurant = withoutGaps<Restaurant>({
+  const restaurant: Restaurant = {
     id: draft.id,
     cityId: draft.cityId,
     nameJa,
@@ -64,12 +66,14 @@ export function completeDraft(
     ...draft.timetable,
     addressText: draft.addressText,
     updatedAt: draft.updatedAt ?? updatedOn(priceCheckedAt),
-    nameKana,
-    chain,
-    ...offer.dish,
-    ...offer.condition,
-    sample: draft.sample,
-  });
+    ...withoutGaps({
+      nameKana,
+      chain,
+      ...offer.dish,
+      ...offer.condition,
+      sample: draft.sample,
+    }),
+  };
   const inherits = chain ? MENU_PARTS.filter(part => !offer[part]) : [];
   return { restaurant: applyMenus({ restaurant, inherits }, menus), inherits };
 }

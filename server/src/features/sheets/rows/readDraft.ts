@@ -1,11 +1,5 @@
-import type {
-  LatLng,
-  PlainDate,
-  Restaurant,
-  Timestamp,
-} from '@cheap-eats/domain';
+import type { LatLng, Restaurant, Timestamp } from '@cheap-eats/domain';
 import { checkNearCity, inferCity, parseCity } from '../cells/city.ts';
-import { parsePastTimestamp } from '../cells/date.ts';
 import { deriveId, parseId } from '../cells/names.ts';
 import {
   checkInJapan,
@@ -16,7 +10,8 @@ import { usualWidth } from '../cells/text.ts';
 import { quote, refuse } from '../problems.ts';
 import { keywordFinder } from './fields.ts';
 import { type Offer, readOffer } from './readOffer.ts';
-import type { Timetable, TimetableReader } from './timetables.ts';
+import type { Timetable } from './readTimetable.ts';
+import type { Readers } from './readers.ts';
 import type { Row } from './Row.ts';
 
 /** A place as its own row gives it, before its chain's menu fills the gaps. */
@@ -41,11 +36,7 @@ export interface Draft
 const findSource = keywordFinder({ menu: 'メニュー' });
 const findFlag = keywordFinder({ yes: 'true 1 はい', no: 'false 0 いいえ' });
 
-export function readDraft(
-  row: Row,
-  today: PlainDate,
-  readTimetable: TimetableReader,
-): Draft {
+export function readDraft(row: Row, read: Readers): Draft {
   const nameJa = row.required('nameJa', String);
   const addressText = row.optional('addressText', String) ?? '';
   const position = row.optional('position', parsePosition) ?? {
@@ -64,15 +55,13 @@ export function readDraft(
     cityId: city.id,
     nameJa,
     nameKana: row.optional('nameKana', usualWidth),
-    chain: row.optional('chain', usualWidth),
+    chain: row.optional('chain', read.chain),
     lat: position.lat,
     lng: position.lng,
     addressText,
-    offer: readOffer(row, today),
-    timetable: readTimetable(row),
-    updatedAt: row.optional('updatedAt', text =>
-      parsePastTimestamp(text, today),
-    ),
+    offer: readOffer(row, read),
+    timetable: read.timetable(row),
+    updatedAt: row.optional('updatedAt', read.timestamp),
     sample: row.optional('sample', parseFlag) || undefined,
   };
 }

@@ -1,22 +1,21 @@
-import type { PlainDate } from '@cheap-eats/domain';
 import { parsePrefectures } from '../cells/prefecture.ts';
 import { priceWithTax } from '../cells/price.ts';
-import { usualWidth } from '../cells/text.ts';
 import type { ChainMenu } from '../menus.ts';
 import { refuse } from '../problems.ts';
 import { withoutGaps } from '../withoutGaps.ts';
 import { readOffer } from './readOffer.ts';
+import type { Readers } from './readers.ts';
 import type { Row } from './Row.ts';
 
 /** A line for each prefecture that the row names. */
-export function readMenuLines(row: Row, today: PlainDate): ChainMenu[] {
+export function readMenuLines(row: Row, read: Readers): ChainMenu[] {
   if (row.lines('cityId'))
     refuse('a menu differs by prefecture, not by city', 'cityId');
 
-  const chain = row.required('chain', usualWidth);
+  const chain = row.required('chain', read.chain);
   const { price, checkedAt, condition, dish, category, nameEn } = readOffer(
     row,
-    today,
+    read,
   );
   const line = withoutGaps({
     priceYen: priceWithTax(

@@ -1,5 +1,9 @@
 import { usualWidth } from '../../cells/text.ts';
-import { HOURS_WORDS, notUnderstood, tokenize } from '../words/tokenize.ts';
+import {
+  HOURS_VOCABULARY,
+  notUnderstood,
+  tokenize,
+} from '../words/tokenize.ts';
 import type { Kind, Token } from '../words/tokens.ts';
 
 export class TokenStream {
@@ -7,9 +11,9 @@ export class TokenStream {
   private readonly cell: string;
   private readonly tokens: Token[];
 
-  constructor(typed: string, words = HOURS_WORDS) {
+  constructor(typed: string, vocabulary = HOURS_VOCABULARY) {
     this.cell = usualWidth(typed);
-    this.tokens = tokenize(this.cell, words);
+    this.tokens = tokenize(this.cell, vocabulary);
   }
 
   get done(): boolean {
@@ -35,14 +39,14 @@ export class TokenStream {
   }
 
   take<K extends Kind>(kind: K): Token<K> | undefined {
-    return this.sees(kind)
+    return this.peek()?.kind === kind
       ? (this.tokens[this.position++] as Token<K>)
       : undefined;
   }
 
   /** Passes any run of these kinds. */
   skip(...kinds: Kind[]): void {
-    while (kinds.some(kind => this.sees(kind))) this.position += 1;
+    while (kinds.some(kind => this.peek()?.kind === kind)) this.position += 1;
   }
 
   /** Goes back to where it was if `parse` finds nothing. */

@@ -4,6 +4,8 @@ import type { TokenStream } from './TokenStream.ts';
 
 /** dates := date (to date)? (and dates)? where a later date may leave out its month. */
 export function parseDates(tokens: TokenStream): Closure[] | undefined {
+  if (!tokens.sees('date')) return undefined;
+
   const start = tokens.position;
   let month: number | undefined;
 

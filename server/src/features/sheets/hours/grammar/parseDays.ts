@@ -19,6 +19,8 @@ const NO_DAYS: DayList = { days: [] };
 
 /** selection := exclusion list? | list (exclusion | "(" exclusion ")")? */
 export function parseDays(tokens: TokenStream): DaySelection | undefined {
+  if (!tokens.sees('days') && !tokens.sees('except')) return undefined;
+
   const before = tokens.attempt(parseExclusion);
   const list = parseDayList(tokens);
   if (before) return { ...(list ?? NO_DAYS), excluded: before };

@@ -40,7 +40,7 @@ export function parseSpan(tokens: TokenStream): TypedSpan | undefined {
     refuse(
       `${quote(tokens.textSince(start))} is unclear: write it like 17:00-02:00`,
     );
-  return { ...span, twelveHour: Boolean(from.half ?? to.half) };
+  return { twelveHour: Boolean(from.half ?? to.half), ...span };
 }
 
 /** pause := (pause | closed | except) span | span (pause | closed | excepted) */

@@ -19,7 +19,7 @@ export function addSpan(
   span: TypedSpan,
   rule: Rule,
 ): Sitting[] {
-  const sitting = { ...span, group: rule.group, meal: rule.meal };
+  const sitting = { group: rule.group, meal: rule.meal, ...span };
   const isOutranked = day.some(
     other =>
       overlap(other, span) &&
@@ -60,9 +60,10 @@ function replacedBy(
   const rivals = others.filter(other =>
     group.spans.some(span => overlap(other, span)),
   );
-  const isUsual = (other: Sitting) =>
-    !rule.meal && (!other.group || OSM_DAY.test(group.text));
-  if (rivals.length === 0 && !group.adds && (anchor ?? others.some(isUsual))) {
+  const hasUsualHours =
+    !rule.meal &&
+    others.some(other => !other.group || OSM_DAY.test(group.text));
+  if (rivals.length === 0 && !group.adds && (anchor ?? hasUsualHours)) {
     refuse(
       `${quote(`${group.text} ${rule.text}`)} may add to the usual hours or replace them: give all of those days' hours`,
     );
@@ -85,14 +86,15 @@ const isSameMeal = (other: Sitting, sitting: Sitting) =>
     : Math.abs(other.open - sitting.open) <= 90 &&
       Math.abs(other.close - sitting.close) <= 180;
 
+const runsAllNight = ({ open, close }: Sitting) =>
+  open <= NOON + 30 && close > 2 * NOON;
+
 /** As in 昼 11:30-2:00 and 夜 5:00-10:00, which would read as all night and early morning. */
 function isOnTwelveHourClock(
   sitting: Sitting,
   earlier: Sitting[],
   rule: Rule,
 ): boolean {
-  const runsAllNight = ({ open, close }: Sitting) =>
-    open <= NOON + 30 && close > 2 * NOON;
   if (sitting.twelveHour) return false;
   if (rule.fresh.meal && rule.meal === 'lunch') return runsAllNight(sitting);
   const endsByNoon = sitting.close <= NOON;

@@ -36,9 +36,11 @@ export function planWeek(rules: readonly Rule[]): Week {
       ? DAY_KINDS
       : (rule.group?.days ?? DAY_KINDS);
     const changed = days.map(day => changeDay(week[day], rule));
-    const isIgnored = (day: DayKind, index: number) =>
-      !changed[index] && (week[day].length > 0 || !isWeekday(day));
-    if (!changed.some(Boolean) || (rule.fresh.days && days.some(isIgnored))) {
+    const missesADay = days.some(
+      (day, index) =>
+        !changed[index] && (week[day].length > 0 || !isWeekday(day)),
+    );
+    if (!changed.some(Boolean) || (rule.fresh.days && missesADay)) {
       refuse(
         `${quote(rule.text)} lacks an opening or closing time, or is outside the hours before it`,
       );

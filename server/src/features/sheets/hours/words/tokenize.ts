@@ -6,28 +6,42 @@ import { SHIFT_WORDS } from './shiftWords.ts';
 import { TIME_WORDS } from './timeWords.ts';
 import type { Token, Word } from './tokens.ts';
 
-export const HOURS_WORDS = [
+export interface Vocabulary {
+  words: readonly Word[];
+  /** Tries every word in one pass, with a capture for each. */
+  survey: RegExp;
+}
+
+export function vocabularyOf(words: readonly Word[]): Vocabulary {
+  const tries = words.map(
+    ({ pattern }) => `(?=(${pattern.source.replace(/\(\?<\w+>/g, '(?:')})|)`,
+  );
+  return { words, survey: new RegExp(tries.join(''), 'iy') };
+}
+
+export const HOURS_VOCABULARY = vocabularyOf([
   ...KEY_WORDS,
   ...TIME_WORDS,
   ...DAY_WORDS,
   ...SHIFT_WORDS,
   ...NOTE_WORDS,
-];
+]);
 
 export function notUnderstood(part: string): never {
   refuse(`${quote(part.trim())} is not understood`);
 }
 
 /** Every character must belong to a word. */
-export function tokenize(cell: string, words: readonly Word[]): Token[] {
+export function tokenize(cell: string, vocabulary: Vocabulary): Token[] {
   const tokens: Token[] = [];
   for (let start = 0; start < cell.length;) {
     const token =
-      longestWord(cell, start, words) ?? notUnderstood(cell.slice(start));
+      longestWord(cell, start, vocabulary) ?? notUnderstood(cell.slice(start));
     if (token.kind !== 'filler') tokens.push(token);
     start += token.text.length;
+    while (cell[start] === ' ') start += 1;
   }
-  // One between days narrows them (祝日の月曜, 夏季は月曜). It stays, and no rule accepts it.
+  // A particle between days narrows them (祝日の月曜). It stays, and no rule accepts it.
   return tokens.filter(
     ({ kind }, index) =>
       kind !== 'particle' ||
@@ -41,20 +55,20 @@ const namesDays = (token?: Token) =>
 function longestWord(
   cell: string,
   start: number,
-  words: readonly Word[],
+  { words, survey }: Vocabulary,
 ): Token | undefined {
-  let longest: Word | undefined;
-  let end = start;
-  for (const word of words) {
-    word.pattern.lastIndex = start;
-    if (word.pattern.test(cell) && word.pattern.lastIndex > end) {
-      longest = word;
-      end = word.pattern.lastIndex;
-    }
-  }
-  if (!longest) return undefined;
+  survey.lastIndex = start;
+  const matches = survey.exec(cell) ?? [''];
+  const text = matches.reduce((best, match = '') =>
+    match.length > best.length ? match : best,
+  );
+  const word = words[matches.indexOf(text) - 1];
+  if (!word) return undefined;
 
-  longest.pattern.lastIndex = start;
-  const meaning = longest.read(longest.pattern.exec(cell)?.groups ?? {}, cell);
-  return { start, text: cell.slice(start, end), ...meaning };
+  word.pattern.lastIndex = start;
+  return {
+    start,
+    text,
+    ...word.read(word.pattern.exec(cell)?.groups ?? {}, cell),
+  };
 }

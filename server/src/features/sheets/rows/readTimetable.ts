@@ -8,14 +8,13 @@ import {
 import { STRUCTURES } from '../cells/structured.ts';
 import { cellText, oneLine } from '../cells/text.ts';
 import { parseSchedule } from '../hours/parseSchedule.ts';
-import { tidyTimeSpans } from '../hours/spans.ts';
+import { tidyTimeSpans, toPeriods } from '../hours/spans.ts';
 import { blame, refuse } from '../problems.ts';
 import { withoutGaps } from '../withoutGaps.ts';
 import type { Field } from './fields.ts';
 import type { Row } from './Row.ts';
 
 export type Timetable = Schedule & { mealTimes: MealTime[] };
-export type TimetableReader = (row: Row) => Timetable;
 
 const LIST_FIELDS = [
   'hours',
@@ -30,23 +29,12 @@ const FIELDS: Field[] = [
   'hoursNoteEn',
   'hoursNoteJa',
 ];
-const MOST_REMEMBERED = 20_000;
 
-/** Branches repeat their hours, so equal cells are read once and share the result. */
-export function createTimetableReader(): TimetableReader {
-  const known = new Map<string, Timetable>();
-  return row => {
-    const key = JSON.stringify([
-      FIELDS.map(field => row.raw(field) ?? ''),
-      moreHours(row),
-    ]);
-    const timetable = known.get(key) ?? readTimetable(row);
-    if (known.size < MOST_REMEMBERED) known.set(key, timetable);
-    return timetable;
-  };
-}
+/** Equal for rows that give the same timetable. */
+export const timetableKey = (row: Row) =>
+  JSON.stringify([FIELDS.map(field => row.raw(field) ?? ''), moreHours(row)]);
 
-function readTimetable(row: Row): Timetable {
+export function readTimetable(row: Row): Timetable {
   const isListed = LIST_FIELDS.some(field => Array.isArray(row.raw(field)));
   const schedule = isListed ? checkListed(readListed(row)) : readTyped(row);
   return withoutGaps({
@@ -90,8 +78,9 @@ function readListed(row: Row): Schedule {
   return {
     hours: blame('hours', () =>
       WEEKDAYS.flatMap(day =>
-        tidyTimeSpans(periods.filter(period => period.day === day)).map(
-          span => ({ day, ...span }),
+        toPeriods(
+          day,
+          tidyTimeSpans(periods.filter(period => period.day === day)),
         ),
       ),
     ),
