@@ -8,6 +8,7 @@ const standpoints = new Map(Object.entries(STANDPOINTS));
 
 const watchBrowser: Watch = (onPosition, onFault, { mayPrompt }) => {
   let isStopped = false;
+  let hasPosition = false;
   let watchId = 0;
   navigator.permissions.query({ name: 'geolocation' }).then(({ state }) => {
     if (isStopped) {
@@ -17,12 +18,19 @@ const watchBrowser: Watch = (onPosition, onFault, { mayPrompt }) => {
       return onFault('denied');
     }
     watchId = navigator.geolocation.watchPosition(
-      ({ coords }) =>
-        onPosition({ lat: coords.latitude, lng: coords.longitude }),
-      error =>
-        onFault(
-          error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable',
-        ),
+      ({ coords }) => {
+        hasPosition = true;
+        onPosition({ lat: coords.latitude, lng: coords.longitude });
+      },
+      error => {
+        if (error.code === error.PERMISSION_DENIED) {
+          onFault('denied');
+        } else if (!hasPosition) {
+          // Chromium also reports a lost signal before each emulated move.
+          onFault('unavailable');
+        }
+      },
+      { maximumAge: Infinity },
     );
   });
   return () => {
