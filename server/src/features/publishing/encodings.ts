@@ -5,8 +5,8 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 export const ENCODINGS = ['br', 'gzip', 'identity'] as const;
 export type Encoding = (typeof ENCODINGS)[number];
 
-/** The two levels above this one take many times as long, for a few percent. */
-const BROTLI_QUALITY = 9;
+/** Higher levels take several times as long, for a few percent. */
+const BROTLI_QUALITY = 6;
 
 export async function inEveryEncoding(
   identity: Buffer,
@@ -15,7 +15,7 @@ export async function inEveryEncoding(
     promisify(brotliCompress)(identity, {
       params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
     }),
-    promisify(gzip)(identity, { level: constants.Z_BEST_COMPRESSION }),
+    promisify(gzip)(identity),
   ]);
   return { br, gzip: gzipped, identity };
 }
