@@ -18,7 +18,7 @@ import {
 } from './fakes/memoryAccountApi.ts';
 import { createFakeServices } from './fakeServices.ts';
 
-export const AIKO = 'aiko@example.com';
+const AIKO = 'aiko@example.com';
 export const BEN = 'ben@example.com';
 
 export const places = {
@@ -89,8 +89,6 @@ function openPhone(server: Server) {
     },
   };
 }
-
-export type SyncedPhone = ReturnType<typeof openPhone>;
 
 /** Two signed-out phones and their server, on Jest's clock at noon on 7 January 2027 in Japan. */
 export function twoPhones() {

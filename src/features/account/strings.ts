@@ -22,7 +22,7 @@ const en = {
   fault: {
     email_invalid: 'Enter an email address, such as you@example.com.',
     code_invalid: 'Enter the 6 digits from the email.',
-    code_wrong: 'That code is not right. Check the email and try again.',
+    code_wrong: 'That code is not right. Try again.',
     code_expired: 'That code no longer works. Send yourself a new one.',
     unreachable: 'Can’t reach the server. Check your connection and try again.',
     tooMany_one: 'Too many tries. Try again in {{count}} minute.',

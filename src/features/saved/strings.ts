@@ -1,11 +1,12 @@
 const en = {
   title: 'Saved',
   places_one: '{{count}} place',
-  places_other: '{{formatted}} places',
+  places_other: '{{count, number}} places',
   fromCenter: '{{places}} · distances from central {{city}}',
   empty: {
     title: 'Nothing saved yet',
     body: 'Tap the heart on a restaurant to save it.',
+    action: 'Find a meal',
   },
   loading: 'Fetching your saved places…',
   delisted: 'No longer listed',
@@ -22,11 +23,12 @@ const en = {
 const ja: typeof en = {
   title: '保存済み',
   places_one: '{{count}}軒',
-  places_other: '{{formatted}}軒',
+  places_other: '{{count, number}}軒',
   fromCenter: '{{places}} · 距離は{{city}}の中心部から',
   empty: {
     title: '保存したお店はまだありません',
     body: 'お店のハートをタップすると保存できます。',
+    action: 'お店を探す',
   },
   loading: '保存したお店を取得しています…',
   delisted: '掲載終了',

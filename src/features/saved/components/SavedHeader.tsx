@@ -8,7 +8,6 @@ import { selectOrigin } from '@features/places';
 import { useNames } from '@features/preferences';
 import { RefreshButton } from '@features/sync';
 import { useAppSelector } from '@hooks/useStore';
-import { formatCount } from '@utils/format';
 
 interface SavedHeaderProps {
   count: number;
@@ -20,7 +19,7 @@ const SavedHeader = ({ count }: SavedHeaderProps) => {
   const isFromCenter = useAppSelector(
     state => selectOrigin(state).kind === 'center',
   );
-  const places = t('places', { count, formatted: formatCount(count) });
+  const places = t('places', { count });
   return (
     <ScreenHeader title={t('title')} trailing={<RefreshButton />}>
       {count > 0 && (

@@ -1,21 +1,13 @@
 import type { CityIndex, SavedPlace } from '@cheap-eats/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useTheme } from '@app/theme';
 import CardSlice from '@components/CardSlice';
 import { PlaceRow } from '@features/places';
 import { useRemoveWithUndo } from '../hooks/useRemoveWithUndo';
 import { lookUpSave } from '../savedItems';
 import HeartButton from './HeartButton';
-import RemovePanel from './RemovePanel';
-
-const SWIPE_TO_REMOVE_POINTS = 110;
-
-const renderRemovePanel = () => <RemovePanel />;
+import SwipeToRemove from './SwipeToRemove';
 
 interface SavedRowProps {
   save: SavedPlace;
@@ -27,7 +19,6 @@ interface SavedRowProps {
 
 const SavedRow = ({ save, city, first, last }: SavedRowProps) => {
   const { t } = useTranslation('saved');
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const remove = useRemoveWithUndo(save);
   const { place, isDelisted } = useMemo(
@@ -36,34 +27,20 @@ const SavedRow = ({ save, city, first, last }: SavedRowProps) => {
   );
   const { cityId, restaurantId } = save;
 
-  const swipeable = useRef<SwipeableMethods>(null);
   // With a mouse, the end of a swipe also counts as a press.
-  const isSwiped = useRef(false);
-
-  // The list hands a swiped-away row on to another place.
-  useLayoutEffect(() => {
-    if (isSwiped.current) {
-      isSwiped.current = false;
-      swipeable.current?.reset();
-    }
-  }, [save]);
+  const isSwiping = useRef(false);
 
   function open() {
-    if (!isSwiped.current) {
+    if (!isSwiping.current) {
       navigation.navigate('Restaurant', { cityId, restaurantId });
     }
   }
 
   return (
     <CardSlice first={first} last={last}>
-      <Swipeable
-        ref={swipeable}
-        rightThreshold={SWIPE_TO_REMOVE_POINTS}
-        renderRightActions={renderRemovePanel}
-        childrenContainerStyle={{ backgroundColor: colors.card }}
-        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-        onSwipeableClose={() => (isSwiped.current = false)}
-        onSwipeableOpen={remove}
+      <SwipeToRemove
+        onSwiping={value => (isSwiping.current = value)}
+        onRemove={remove}
       >
         <PlaceRow
           place={place}
@@ -73,7 +50,7 @@ const SavedRow = ({ save, city, first, last }: SavedRowProps) => {
           onAccessibilityAction={remove}
           onPress={open}
         />
-      </Swipeable>
+      </SwipeToRemove>
     </CardSlice>
   );
 };

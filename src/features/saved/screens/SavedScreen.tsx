@@ -1,6 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { TabProps } from '@app/navigation/routes';
 import { spacing } from '@app/theme';
 import Loading from '@components/Loading';
 import Screen from '@components/Screen';
@@ -15,7 +16,7 @@ import { useAppSelector } from '@hooks/useStore';
 import SavedHeader from '../components/SavedHeader';
 import SavedList from '../components/SavedList';
 
-const SavedScreen = () => {
+const SavedScreen = ({ navigation }: TabProps<'Saved'>) => {
   const { t } = useTranslation('saved');
   const count = useAppSelector(state => selectSaves(state).size);
   const isFirstPull = useAppSelector(selectIsFirstPull);
@@ -28,6 +29,10 @@ const SavedScreen = () => {
       icon={Heart}
       title={t('empty.title')}
       body={t('empty.body')}
+      action={{
+        label: t('empty.action'),
+        onPress: () => navigation.navigate('List'),
+      }}
       refreshControl={refreshControl}
     />
   );

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, useTheme } from '@app/theme';
+import { spacing } from '@app/theme';
 import Card from '@components/Card';
-import Icon from '@components/Icon';
+import IconTile from '@components/IconTile';
 import PillButton from '@components/PillButton';
 import Text from '@components/Text';
 import TextButton from '@components/TextButton';
@@ -21,7 +21,6 @@ interface AccountCardProps {
 
 const AccountCard = ({ user }: AccountCardProps) => {
   const { t } = useTranslation('sync');
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const { icon, message } = useSyncSummary();
@@ -31,9 +30,7 @@ const AccountCard = ({ user }: AccountCardProps) => {
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <View style={[styles.disc, { backgroundColor: colors.primaryTint }]}>
-          <Icon glyph={icon} color="primary" />
-        </View>
+        <IconTile icon={icon} />
         <View style={styles.words}>
           <Text variant="bodyStrong">{user.email ?? t('account.noEmail')}</Text>
           <Text variant="caption" color="quietText">
@@ -74,7 +71,6 @@ const AccountCard = ({ user }: AccountCardProps) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  disc: { padding: spacing.md, borderRadius: radius.pill },
   words: { flex: 1 },
   actions: {
     flexDirection: 'row',
