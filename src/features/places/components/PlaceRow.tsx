@@ -82,7 +82,10 @@ const styles = StyleSheet.create({
   // With large text the price or tag no longer fits beside this, and wraps under it.
   lead: { flexGrow: 1, flexBasis: '55%' },
   details: { gap: spacing.hair, marginTop: spacing.hair },
-  besideAccessory: { marginRight: spacing.xxl },
+  besideAccessory: {
+    minHeight: spacing.xxl + spacing.sm,
+    marginRight: spacing.xxl,
+  },
   accessory: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });
 

@@ -1,6 +1,5 @@
 import { REPORT_KINDS } from '@cheap-eats/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +15,7 @@ import SegmentedControl from '@components/SegmentedControl';
 import Text from '@components/Text';
 import { selectIsOnline } from '@features/device';
 import { PlaceNameCard } from '@features/places';
+import { useFormExit } from '@hooks/useFormExit';
 import { usePagePadding } from '@hooks/usePagePadding';
 import { useServices } from '@hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@hooks/useStore';
@@ -34,19 +34,14 @@ const ReportScreen = ({ navigation, route }: StackProps<'Report'>) => {
     resolver: zodResolver(reportFormSchema),
     defaultValues: { kind: 'price', priceYen: '', note: '' },
   });
-  const { isDirty, isSubmitSuccessful } = formState;
+  const { isLeaving, leave } = useFormExit();
   const kind = watch('kind');
 
   const send = handleSubmit(fields => {
     dispatch(reportQueued({ id: phone.randomUuid(), restaurantId, ...fields }));
     notify(t(isOnline ? 'thanks' : 'queued'));
+    leave();
   });
-
-  useEffect(() => {
-    if (isSubmitSuccessful) {
-      navigation.goBack();
-    }
-  }, [isSubmitSuccessful, navigation]);
 
   return (
     <Screen>
@@ -78,14 +73,14 @@ const ReportScreen = ({ navigation, route }: StackProps<'Report'>) => {
         <FormField control={control} name="note" label={t('note')} multiline />
         <PillButton
           label={t('send')}
-          disabled={isSubmitSuccessful}
+          disabled={isLeaving}
           onPress={() => send()}
         />
         <Text variant="caption" color="quietText">
           {t('privacy')}
         </Text>
       </FormScroll>
-      <DiscardGuard active={isDirty && !isSubmitSuccessful} />
+      <DiscardGuard active={formState.isDirty && !isLeaving} />
     </Screen>
   );
 };
