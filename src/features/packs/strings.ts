@@ -73,6 +73,7 @@ const en = {
     streetsFailed: 'The street map did not load. {{reason}}',
     outdated: '{{city}} has newer prices ({{size}}).',
     updating: 'Updating {{city}}…',
+    updateFailed: 'The update failed. {{reason}}',
   },
 };
 
@@ -151,6 +152,7 @@ const ja: typeof en = {
     streetsFailed: '地図を読み込めませんでした。{{reason}}',
     outdated: '{{city}}に新しい価格があります（{{size}}）。',
     updating: '{{city}}を更新中…',
+    updateFailed: '更新できませんでした。{{reason}}',
   },
 };
 

@@ -36,7 +36,10 @@ export function usePackListItems(query: string): PackListItem[] {
       return cityRows('found', searchCities(cities, query));
     }
     const size = formatSize(bytes);
-    const suggested = onPhone.includes(current) ? [] : [current];
+    const suggested =
+      current.restaurantCount > 0 && !onPhone.includes(current)
+        ? [current]
+        : [];
     return [
       ...(onPhone.length === 0 ? [INTRO] : []),
       ...section('phone', t('onThisPhone', { size }), onPhone),

@@ -41,11 +41,18 @@ export function usePackNotice(city: City): PackNotice | null {
   }
   const isWaiting = transfer && waitsForWifi(transfer, connection);
   if (pack?.root === 'kept' && isOutdated(pack, city)) {
-    return transfer && !reason && !isWaiting
+    if (reason) {
+      return {
+        about: 'prices',
+        message: t('banner.updateFailed', { reason }),
+        action: download(t('actions.retry'), 'kept'),
+      };
+    }
+    return transfer && !isWaiting
       ? { about: 'prices', message: t('banner.updating', facts) }
       : {
           about: 'prices',
-          message: reason ?? t('banner.outdated', facts),
+          message: t('banner.outdated', facts),
           action: download(t('actions.update'), 'kept'),
         };
   }
