@@ -32,7 +32,7 @@ const ReportScreen = ({ navigation, route }: StackProps<'Report'>) => {
   const isOnline = useAppSelector(selectIsOnline);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(reportFormSchema),
-    defaultValues: { kind: 'price', priceYen: '', note: '' },
+    defaultValues: { kind: 'price' as const, priceYen: '', note: '' },
   });
   const { isLeaving, leave } = useFormExit();
   const kind = watch('kind');
