@@ -23,7 +23,11 @@ const city = cityOf(
       addressText: '中央区天神２－１１\nB1F',
     },
     named: { nameJa: 'まるとうどん', nameEn: 'Maruto', category: 'other' },
-    ramen: { nameJa: '一番', nameEn: 'Ichiban Ōtsuka', category: 'ramen' },
+    ramen: {
+      nameJa: '一番EXPRESS',
+      nameEn: 'Ichiban Ōtsuka',
+      category: 'ramen',
+    },
   }).map(([id, fields]) => makeRestaurant({ id, ...fields })),
 );
 
@@ -40,7 +44,18 @@ it.each([
   ],
   [['kyoto', 'kyouto', 'Kyōto', '蕎麦', 'soba', 'house'], ['udon']],
   [['天神2-11', 'b1f', 'うどん　天神'], ['udon']],
-  [['ラーメン', 'らーめん', 'らぁめん', 'ramen', 'おおつか'], ['ramen']],
+  [
+    [
+      'ラーメン',
+      'らーめん',
+      'らぁめん',
+      'ramen',
+      'おおつか',
+      'express',
+      '番exp',
+    ],
+    ['ramen'],
+  ],
   [['しんばし', 'shinbashi', 'shimbashi', 'nishishinbashi'], ['hyphen']],
   [
     ['set meal', '定食'],

@@ -21,15 +21,15 @@ export function spansStartingOn(
   return usual;
 }
 
+/** A period's times without its day. */
+const spanOf = ({ open, close, lastOrder }: TimeSpan): TimeSpan =>
+  lastOrder ? { open, close, lastOrder } : { open, close };
+
 /** The spans that start on a date, earliest first, with holidays and closures applied. */
 export const spansOn = (schedule: Schedule, date: PlainDate): TimeSpan[] =>
   spansStartingOn(schedule, calendarDay(toDayNumber(date)))
     .map(spanOf)
     .sort((a, b) => toMinutes(a.open) - toMinutes(b.open));
-
-/** A period's times without its day. */
-export const spanOf = ({ open, close, lastOrder }: TimeSpan): TimeSpan =>
-  lastOrder ? { open, close, lastOrder } : { open, close };
 
 /** Whether the day is a public holiday that none of the place's rules settles. */
 export function isHolidayInDoubt(schedule: Schedule, day: CalendarDay) {

@@ -1,28 +1,24 @@
 // Long columns are checked in place: zod on each cell would dwarf the parse.
 import { z } from 'zod';
 
-const column = <T>(isSound: (cells: unknown[]) => boolean) =>
-  z.custom<T[]>(value => Array.isArray(value) && isSound(value));
+const column = <T>(isSound: (cell: unknown) => boolean) =>
+  z.custom<T[]>(cells => Array.isArray(cells) && cells.every(isSound));
 
-function areTexts(cells: unknown[], orNull = false): boolean {
-  for (let i = 0, size = cells.length; i < size; i++) {
-    if (typeof cells[i] !== 'string' && !(orNull && cells[i] === null)) {
-      return false;
-    }
-  }
-  return true;
-}
+export const texts = column<string>(cell => typeof cell === 'string');
 
-export const texts = column<string>(areTexts);
-
-export const optionalTexts = column<string | null>(cells =>
-  areTexts(cells, true),
+export const optionalTexts = column<string | null>(
+  cell => typeof cell === 'string' || cell === null,
 );
 
 export const textsLike = (pattern: RegExp) =>
-  column<string>(cells =>
-    cells.every(cell => typeof cell === 'string' && pattern.test(cell)),
-  );
+  column<string>(cell => typeof cell === 'string' && pattern.test(cell));
+
+export const integers = column<number>(Number.isInteger);
+
+export const optionalIntegerLists = column<number[] | null>(
+  cell =>
+    cell === null || (Array.isArray(cell) && cell.every(Number.isInteger)),
+);
 
 /** Small enough to pass as arguments. */
 const CHUNK = 4096;
@@ -39,11 +35,7 @@ function areBetween(cells: number[], min: number, max: number): boolean {
 }
 
 export const degreesUpTo = (max: number) =>
-  column<number>(cells => cells.every(Number.isFinite)).refine(cells =>
-    areBetween(cells, -max, max),
-  );
-
-export const integers = column<number>(cells => cells.every(Number.isInteger));
+  column<number>(Number.isFinite).refine(cells => areBetween(cells, -max, max));
 
 export type Integers = Uint8Array | Uint16Array | Uint32Array;
 

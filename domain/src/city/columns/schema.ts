@@ -3,6 +3,7 @@ import { CATEGORIES, MEAL_TIMES, WEEKDAYS } from '../../records/index.ts';
 import {
   degreesUpTo,
   integers,
+  optionalIntegerLists,
   optionalTexts,
   shared,
   texts,
@@ -46,8 +47,6 @@ export const priceConditionSchema = z.object({
     .optional(),
 });
 
-const spanLists = z.array(integers.nullable());
-
 export const cityColumnsSchema = z.object({
   format: z.literal(COLUMN_FORMAT),
   cityId: z.string(),
@@ -76,8 +75,8 @@ export const cityColumnsSchema = z.object({
   schedules: z.object({
     periodDays: shared(textsLike(/^[0-6]*$/)),
     periodSpans: integers,
-    holidayHours: shared(spanLists),
-    holidayEveHours: shared(spanLists),
+    holidayHours: shared(optionalIntegerLists),
+    holidayEveHours: shared(optionalIntegerLists),
     closures: shared(z.array(closuresSchema.nullable())),
     hoursNote: shared(
       z.array(z.object({ en: z.string(), ja: z.string() }).nullable()),
