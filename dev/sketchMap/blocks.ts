@@ -1,4 +1,10 @@
-import { isRiverRow, junction, noise, type Point } from './lattice.ts';
+import {
+  cornersOf,
+  isRiverRow,
+  noise,
+  type Corners,
+  type Point,
+} from './lattice.ts';
 import { area, KINDS, NEIGHBOURHOODS, type Shape } from './shapes.ts';
 
 /** Part of a district, whose whole is 0 to 1 each way. */
@@ -6,24 +12,17 @@ type Plot = [left: number, top: number, right: number, bottom: number];
 
 const BANK_DEPTH = 0.3;
 
-const between = ([ax, ay]: Point, [bx, by]: Point, share: number): Point => [
-  ax + (bx - ax) * share,
-  ay + (by - ay) * share,
-];
+/** Places a point of the unit square among four corners, listed row by row. */
+function spanning([a, b, c, d]: Corners) {
+  const blend = (axis: 0 | 1, x: number, y: number) =>
+    (a[axis] * (1 - x) + b[axis] * x) * (1 - y) +
+    (c[axis] * (1 - x) + d[axis] * x) * y;
+  return (x: number, y: number): Point => [blend(0, x, y), blend(1, x, y)];
+}
 
 /** Cuts a district by side streets until only blocks are left. */
 export function blocksOf(column: number, row: number): Shape[] {
-  const topLeft = junction(column, row);
-  const topRight = junction(column + 1, row);
-  const bottomLeft = junction(column, row + 1);
-  const bottomRight = junction(column + 1, row + 1);
-  const at = (x: number, y: number) =>
-    between(
-      between(topLeft, topRight, x),
-      between(bottomLeft, bottomRight, x),
-      y,
-    );
-
+  const at = spanning(cornersOf(column, row));
   const shapes: Shape[] = [];
   let draws = 2;
   const random = () => noise(column, row, draws++);

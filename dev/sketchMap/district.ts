@@ -1,5 +1,5 @@
 import { blocksOf } from './blocks.ts';
-import { isRiverRow, junction, toWorld } from './lattice.ts';
+import { isRiverRow, junction, toWorld, WORLD_ZOOM } from './lattice.ts';
 import { area, KINDS, type Shape } from './shapes.ts';
 
 const AVENUE_EVERY = 3;
@@ -57,7 +57,9 @@ export function districtShapes(column: number, row: number, zoom: number) {
     shapes.push(railway(column, row, detail));
   }
   if (zoom >= BLOCKS_FROM_ZOOM) {
-    shapes.push(...blocksOf(column, row));
+    const isDrawn = ({ kind }: Shape) =>
+      kind !== KINDS.shops || zoom === WORLD_ZOOM;
+    shapes.push(...blocksOf(column, row).filter(isDrawn));
   }
   return shapes;
 }

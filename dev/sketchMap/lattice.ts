@@ -3,20 +3,21 @@ export type Point = [x: number, y: number];
 
 export const WORLD_ZOOM = 14;
 
-const DISTRICT_SIZE = 0.22;
+export const DISTRICT_SIZE = 0.22;
 const CORNER_JITTER = 0.2;
 const RIVER_EVERY = 7;
 
-/** From 0 to 1, and always the same for the same whole numbers. */
-export function noise(...keys: number[]) {
-  let hash = 0x9e3779b9;
-  for (const key of keys) {
-    hash = Math.imul(hash ^ key, 0x85ebca6b);
-    hash = Math.imul(hash ^ (hash >>> 15), 0xc2b2ae35);
-    hash ^= hash >>> 13;
-  }
-  return (hash >>> 0) / 2 ** 32;
+/* eslint-disable no-bitwise -- A hash is made of bit operations. */
+function mix(hash: number, key: number) {
+  const once = Math.imul(hash ^ key, 0x85ebca6b);
+  const twice = Math.imul(once ^ (once >>> 15), 0xc2b2ae35);
+  return twice ^ (twice >>> 13);
 }
+
+/** From 0 to 1, and always the same for one draw in one district. */
+export const noise = (column: number, row: number, draw: number) =>
+  (mix(mix(mix(0x9e3779b9, column), row), draw) >>> 0) / 2 ** 32;
+/* eslint-enable no-bitwise */
 
 // Two shears bend the lattice. Each can be undone exactly, so a tile can find its districts.
 const shearX = (y: number) =>
@@ -44,3 +45,12 @@ export function junction(column: number, row: number): Point {
   const onBank = isRiverRow(row) || isRiverRow(row - 1);
   return toWorld([column + jitter(0), row + (onBank ? 0 : jitter(1))]);
 }
+
+export type Corners = [Point, Point, Point, Point];
+
+export const cornersOf = (column: number, row: number): Corners => [
+  junction(column, row),
+  junction(column + 1, row),
+  junction(column, row + 1),
+  junction(column + 1, row + 1),
+];
