@@ -72,6 +72,10 @@ it.each(['', '　', '.*', '\\'])('takes "%s" as no search', text => {
   expect(idsFound(city, { text })).toHaveLength(city.size);
 });
 
+it.each(['a', 'あ'])('survives a pasted page of %s', letter => {
+  expect(idsFound(city, { text: letter.repeat(50_000) })).toEqual([]);
+});
+
 it('combines with the filters', () => {
   const query = { text: 'sukiya', filters: { maxPrice: 500 } };
   expect(idsFound(city, query)).toEqual(['hyphen', 'reading']);

@@ -1,6 +1,9 @@
 import { toHiragana, toRomaji } from 'wanakana';
 import { foldText, markWordStarts, shortenVowels } from './fold.ts';
 
+/** A search field has no limit, and wanakana overflows the stack on a pasted page. */
+const MAX_QUERY_LENGTH = 100;
+
 const KANA = /^[ぁ-ゖ]+$/;
 const HALF_TYPED = /^[ぁ-ゖ]+[a-z]{1,2}$/;
 const VOWELS = ['a', 'i', 'u', 'e', 'o'];
@@ -36,4 +39,8 @@ function spellingsOf(word: string): string[] {
  * the query is far cheaper than romanising every name in a city.
  */
 export const searchWords = (query: string): string[][] =>
-  foldText(query).split(' ').filter(Boolean).map(spellingsOf);
+  foldText(query)
+    .slice(0, MAX_QUERY_LENGTH)
+    .split(' ')
+    .filter(Boolean)
+    .map(spellingsOf);
