@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import type { Files, RangeRequest } from '@services/files';
 import { unzipSync } from 'fflate';
 
-export type Serve = (
+type Serve = (
   request: RangeRequest,
 ) => Promise<{ status: number; body?: Uint8Array }>;
 
-export interface MemoryFiles extends Files {
+interface MemoryFiles extends Files {
   /** Every file by its path, for a test to read, plant or purge. */
   disk: Map<string, Uint8Array>;
   capacityBytes: number;

@@ -24,7 +24,9 @@ interface PackListProps {
 
 const PackList = ({ query }: PackListProps) => {
   const { t } = useTranslation('packs');
-  const padding = usePagePadding();
+  const pagePadding = usePagePadding();
+  // A section brings its own space above.
+  const padding = query ? pagePadding : { ...pagePadding, paddingTop: 0 };
   const items = usePackListItems(query);
   const cachedBytes = useAppSelector(state => selectBytesUsed(state, 'cache'));
   const [cityToDelete, setCityToDelete] = useState<City | null>(null);
@@ -75,7 +77,7 @@ const PackList = ({ query }: PackListProps) => {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={cachedBytes > 0 && !query ? cacheNote : null}
-        contentContainerStyle={query ? padding : { ...padding, paddingTop: 0 }}
+        contentContainerStyle={padding}
       />
       {cityToDelete && (
         <DeleteCityDialog
