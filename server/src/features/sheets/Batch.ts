@@ -115,11 +115,12 @@ export class Batch implements RowSink {
     const menus = readMenuLines(row, this.readers);
     for (const key of menus.map(menuKey)) {
       const twin = this.menuLines.get(key);
-      if (twin)
+      if (twin) {
         refuse(
           `repeats the menu for ${key} of ${describeOrigin(twin)}`,
           'chain',
         );
+      }
     }
     for (const menu of menus) {
       this.menuLines.set(menuKey(menu), { menu, ...originOf(row) });

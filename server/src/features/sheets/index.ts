@@ -7,8 +7,4 @@ export {
   type MenuPart,
 } from './menus.ts';
 export { describeProblem, type Problem, terminalSafe } from './problems.ts';
-export {
-  type CatalogFiles,
-  readCatalogFiles,
-  type ReadOptions,
-} from './readCatalogFiles.ts';
+export { readCatalogFiles, type ReadOptions } from './readCatalogFiles.ts';

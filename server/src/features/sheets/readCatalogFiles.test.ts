@@ -1,7 +1,7 @@
 import { readFileSync, truncateSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import {
@@ -176,6 +176,22 @@ describe('refusals', () => {
     const file = scratchFile(name, content());
     expect((await readFiles([file])).problems).toEqual([
       { file, cause: expect.stringContaining(cause) },
+    ]);
+  });
+
+  test('a workbook with a stray value in its far corner', async () => {
+    const book = unzipSync(await writeXlsxFile(grid).toBuffer());
+    const stray =
+      '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+    const sheet = 'xl/worksheets/sheet1.xml';
+    book[sheet] = strToU8(
+      strFromU8(book[sheet]).replace('</sheetData>', stray),
+    );
+    const { problems } = await readFiles([
+      scratchFile('a.xlsx', zipSync(book)),
+    ]);
+    expect(problems.map(describeProblem)).toEqual([
+      expect.stringContaining('row 1048576 and column 16384'),
     ]);
   });
 

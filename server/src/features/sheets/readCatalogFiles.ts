@@ -23,7 +23,7 @@ export interface ReadOptions {
   storedMenus?: readonly ChainMenu[] | (() => Promise<readonly ChainMenu[]>);
 }
 
-export interface CatalogFiles {
+interface CatalogFiles {
   listings: (Listing & Origin)[];
   /** Branches whose chain's price is over the catalogue's limit. */
   overBudget: (Listing & Origin)[];

@@ -73,10 +73,12 @@ export function parseCondition(text: string): PriceCondition {
       percent,
     };
   }
-  if (selection)
+  if (selection) {
     condition.days = selectDays(selection, WEEKDAYS).filter(isWeekday);
-  if (selection?.workdays || selection?.excluded.includes('holiday'))
+  }
+  if (selection?.workdays || selection?.excluded.includes('holiday')) {
     condition.exceptHolidays = true;
+  }
   return condition;
 }
 

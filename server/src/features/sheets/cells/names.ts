@@ -8,8 +8,9 @@ const MAX_ID_LENGTH = 64;
 
 export function parseId(typed: string): string {
   const id = usualWidth(typed);
-  if (id.length > MAX_ID_LENGTH)
+  if (id.length > MAX_ID_LENGTH) {
     refuse(`is longer than ${MAX_ID_LENGTH} characters`);
+  }
   if (!/[\p{L}\p{N}]/u.test(id)) refuse(`${quote(id)} has no letter or digit`);
   if (/^\d(?:\.\d+)?E\+\d+$/i.test(id)) {
     refuse(

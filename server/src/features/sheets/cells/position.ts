@@ -8,8 +8,9 @@ const DECIMAL =
 
 export function parseDegrees(typed: string): number {
   const decimal = DECIMAL.exec(usualWidth(typed))?.[1];
-  if (!decimal)
+  if (!decimal) {
     refuse(`${quote(typed)} is not a number of degrees, such as 35.6895`);
+  }
   return Number(decimal.replace(',', '.'));
 }
 

@@ -50,8 +50,9 @@ export function parsePrice(typed: string): TypedPrice {
   if (amounts.length > 1 && !isPair) refuseAs('holds two prices or more');
 
   const yen = Math.max(0, ...amounts);
-  if (yen < 1 || /[^\s,]/.test(figures.replace(AMOUNT, '')))
+  if (yen < 1 || /[^\s,]/.test(figures.replace(AMOUNT, ''))) {
     refuseAs('is not a price');
+  }
   if (isPair || !beforeTax) return { yen, tax: 0 };
   if (withTax) refuseAs('is marked both with and without tax');
   return { yen, tax: statedTax(text) ?? 'byCategory' };

@@ -12,8 +12,9 @@ const DASHES_ONLY = /^[-‐–—―−ー－]+$/;
 /** A cell's text, or '' where it is empty or struck out with a dash. */
 export function cellText(value: unknown): string {
   // A spreadsheet's dates have no time zone; the reader hands them over as UTC.
-  if (value instanceof Date)
+  if (value instanceof Date) {
     return value.toJSON()?.slice(0, 19) ?? refuse('is not a real date');
+  }
   if (typeof value === 'object' && value !== null) {
     refuse(`must be text or a number, not ${quote(JSON.stringify(value))}`);
   }

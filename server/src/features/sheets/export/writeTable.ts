@@ -25,10 +25,11 @@ export async function writeTable(
   lines: Line[],
 ): Promise<void> {
   const write = WRITERS[extname(path).toLowerCase()];
-  if (!write)
+  if (!write) {
     throw new OperatorError(
       `Cannot write ${path}: end its name in .xlsx or .csv.`,
     );
+  }
   try {
     await write(path, columns, lines);
   } catch (error) {

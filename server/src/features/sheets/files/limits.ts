@@ -1,6 +1,7 @@
 import { refuse } from '../problems.ts';
 
 const MAX_ROWS = 500_000;
+const MAX_CELLS = 20_000_000;
 const MAX_MEGABYTES = 200;
 
 /** How far down a sheet its headings may stand. */
@@ -10,6 +11,15 @@ export function limitRows(rows: number): void {
   if (rows > MAX_ROWS) {
     refuse(`has over ${MAX_ROWS.toLocaleString('en')} rows: split the file`);
   }
+}
+
+export function limitExtent(rows: number, columns: number): void {
+  if (rows * columns > MAX_CELLS) {
+    refuse(
+      `has values as far as row ${rows} and column ${columns}: delete the stray cells`,
+    );
+  }
+  limitRows(rows - MAX_TITLE_ROWS);
 }
 
 export function limitBytes(bytes: number, state: 'on disk' | 'unpacked'): void {

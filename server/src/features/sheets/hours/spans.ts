@@ -31,16 +31,15 @@ export const holds = (span: Span, minutes: number) =>
 /** Sorts, and joins spans that overlap. Spans that only touch keep their own last orders. */
 export function toTimeSpans(spans: readonly Span[]): TimeSpan[] {
   const joined: Span[] = [];
-  for (const span of spans.toSorted(
-    (a, b) => a.open - b.open || b.close - a.close,
-  )) {
+  const sorted = spans.toSorted((a, b) => a.open - b.open || b.close - a.close);
+  for (const { open, close, lastOrder } of sorted) {
     const last = joined.at(-1);
-    if (!last || !overlap(last, span)) joined.push({ ...span });
-    else if (span.close === last.close) last.lastOrder ??= span.lastOrder;
-    else if (span.close > last.close)
-      [last.close, last.lastOrder] = [span.close, span.lastOrder];
+    if (!last || last.close <= open) joined.push({ open, close, lastOrder });
+    else if (close === last.close) last.lastOrder ??= lastOrder;
+    else if (close > last.close) Object.assign(last, { close, lastOrder });
   }
-  return joined.flatMap(splitAtNoon).map(toTimeSpan);
+  const latest = joined.pop();
+  return latest ? [...joined, ...splitAtNoon(latest)].map(toTimeSpan) : [];
 }
 
 /** A period holds 24 hours at most, so 0時から翌2時 takes two. */
@@ -69,12 +68,12 @@ export const toPeriods = (day: Weekday, spans: TimeSpan[]) =>
   spans.map(span => sharePeriod({ day, ...span }));
 
 function toTimeSpan({ open, close, lastOrder }: Span): TimeSpan {
-  const span = { open: toClockTime(open), close: toClockTime(close) };
-  if (close - open > MINUTES_PER_DAY)
+  const span: TimeSpan = { open: toClockTime(open), close: toClockTime(close) };
+  if (close - open > MINUTES_PER_DAY) {
     refuse(`the hours from ${span.open} run for over 24 hours`);
-  return lastOrder === undefined
-    ? span
-    : { ...span, lastOrder: toClockTime(lastOrder) };
+  }
+  if (lastOrder !== undefined) span.lastOrder = toClockTime(lastOrder);
+  return span;
 }
 
 function toSpan(times: TimeSpan): Span {

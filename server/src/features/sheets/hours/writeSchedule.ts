@@ -37,10 +37,12 @@ export function writeSchedule(schedule: Schedule): {
         }))
       : [];
   const { holidayHours, holidayEveHours, closures = [] } = schedule;
-  if (holidayHours)
+  if (holidayHours) {
     lines.push({ days: 'holidays', spans: writeSpans(holidayHours) });
-  if (holidayEveHours)
+  }
+  if (holidayEveHours) {
     lines.push({ days: 'holiday eves', spans: writeSpans(holidayEveHours) });
+  }
 
   const open = lines
     .filter(line => line.spans)

@@ -44,9 +44,9 @@ export function planLayout(
     const field = fieldOf(heading, overrides);
     if (field === 'ignore' || heading === '') return;
     if (!field && ABOUT_HOURS.test(foldHeading(heading))) moreHours.push(index);
-    else if (!field || (!chosen[index] && chosen.includes(field)))
+    else if (!field || (!chosen[index] && chosen.includes(field))) {
       ignored.push(heading);
-    else if (columns.has(field)) refuseTwin(field, headings, overrides);
+    } else if (columns.has(field)) refuseTwin(field, headings, overrides);
     else columns.set(field, index);
   });
 

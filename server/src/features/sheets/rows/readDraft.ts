@@ -67,8 +67,9 @@ export function readDraft(row: Row, read: Readers): Draft {
 }
 
 function checkFromMenu(source: string): void {
-  if (!findSource(source))
+  if (!findSource(source)) {
     refuse(`${quote(source)} is not "menu": prices come only from menus`);
+  }
 }
 
 const parseFlag = (text: string) =>

@@ -9,8 +9,9 @@ import type { Row } from './Row.ts';
 
 /** A line for each prefecture that the row names. */
 export function readMenuLines(row: Row, read: Readers): ChainMenu[] {
-  if (row.lines('cityId'))
+  if (row.lines('cityId')) {
     refuse('a menu differs by prefecture, not by city', 'cityId');
+  }
 
   const chain = row.required('chain', read.chain);
   const { price, checkedAt, condition, dish, category, nameEn } = readOffer(

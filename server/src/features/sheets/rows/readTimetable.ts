@@ -67,8 +67,9 @@ function readTyped(row: Row): Schedule {
 }
 
 function readListed(row: Row): Schedule {
-  if (row.lines('closedDays'))
+  if (row.lines('closedDays')) {
     refuse('goes only with hours that are written as text', 'closedDays');
+  }
 
   const periods = row.structure('hours', STRUCTURES.hours) ?? [];
   const spansOf = (field: 'holidayHours' | 'holidayEveHours') => {

@@ -31,8 +31,9 @@ export function spanBetween(
 
 /** In "5–10 PM" the one PM serves both ends, but "9–10 PM" may start in the morning. */
 function openingMinutes(from: Time, to: Time): number | undefined {
-  if (!lacksHalf(from) || !to.half || to.style === 'prefixed')
+  if (!lacksHalf(from) || !to.half || to.style === 'prefixed') {
     return minutesOf(from);
+  }
 
   const shared = minutesOf({ ...from, half: to.half });
   if (shared < minutesOf(to)) return shared < EVENING ? shared : undefined;
@@ -47,13 +48,15 @@ function closingMinutes(
 ): number | undefined {
   const plain = minutesOf(to);
   if (plain > open) return isUnclearTwelve(to, open) ? undefined : plain;
-  if (plain === open && !(from.half && lacksHalf(to)))
+  if (plain === open && !(from.half && lacksHalf(to))) {
     return nextAfter(open, plain);
+  }
   if (!lacksHalf(to)) return closingAfter(open, to);
 
   // As in 午後5時〜10時.
-  if (from.half === 'pm')
+  if (from.half === 'pm') {
     return plain + NOON > open ? plain + NOON : nextAfter(open, plain);
+  }
   const mayMeanAfternoon =
     from.half === 'am' ||
     (lacksHalf(from) && (inEnglish || to.style === 'bare'));

@@ -54,16 +54,18 @@ export function parseNever(tokens: TokenStream): Closing[] | undefined {
 
   // 年末年始無休 and お盆休みなし deny a closure that has just been read.
   const back = tokens.follows('closed') ? -2 : -1;
-  if (DENIABLE.some(kind => tokens.peek(back)?.kind === kind))
+  if (DENIABLE.some(kind => tokens.peek(back)?.kind === kind)) {
     tokens.fail(tokens.position + back);
+  }
   tokens.take('neverClosed');
   return [{ kind: 'never' }];
 }
 
 export function parseNote(tokens: TokenStream): Closing[] | undefined {
   // 日曜不定休 closes on some Sundays, not on all.
-  if (tokens.follows('days') && /^不定休?$/.test(tokens.peek()?.text ?? ''))
+  if (tokens.follows('days') && /^不定休?$/.test(tokens.peek()?.text ?? '')) {
     tokens.fail(tokens.position - 1);
+  }
   const note = tokens.take('note')?.note;
   return note && [{ kind: 'note', note }];
 }

@@ -37,8 +37,9 @@ function parseList(tokens: TokenStream, previous?: Closing): Closing[] {
   // Brackets after a weekday narrow it, as in 水曜（夏季） and 日曜（不定休）.
   const isAddition =
     tokens.sees('note') && /他|あり|有/.test(tokens.peek()?.text ?? '');
-  if (tokens.follows('(') && previous?.kind === 'weekday' && !isAddition)
+  if (tokens.follows('(') && previous?.kind === 'weekday' && !isAddition) {
     tokens.fail();
+  }
 
   const announced = tokens.take('except');
   const list = parseClosedList(tokens) ?? tokens.fail(start);
@@ -49,8 +50,9 @@ function parseList(tokens: TokenStream, previous?: Closing): Closing[] {
     previous?.kind === 'never' || tokens.sees('neverClosed');
   if (isException && !isOtherwiseOpen) tokens.fail(start);
   const saysNever = isOtherwiseOpen || list[0]?.kind === 'never';
-  if (saysNever && !announced && list.some(({ kind }) => kind === 'weekday'))
+  if (saysNever && !announced && list.some(({ kind }) => kind === 'weekday')) {
     tokens.fail(start);
+  }
 
   tokens.take('closed');
   parseShift(tokens, list);

@@ -72,8 +72,9 @@ function parseClosedLast(tokens: TokenStream): Closing[] | undefined {
   if (isApart && !tokens.done && !tokens.sees('break')) return undefined;
 
   // In 11:00-22:00 Mon-Fri, Sun closed, the hours claim some of the days.
-  if (followsTime && list.filter(({ kind }) => kind === 'weekday').length > 3)
+  if (followsTime && list.filter(({ kind }) => kind === 'weekday').length > 3) {
     tokens.fail(start);
+  }
   parseShift(tokens, list);
   return list;
 }

@@ -15,42 +15,47 @@ export interface DaySelection extends DayList {
   excluded: readonly DayKind[];
 }
 
-const NO_DAYS: DayList = { days: [] };
-
 /** selection := exclusion list? | list (exclusion | "(" exclusion ")")? */
 export function parseDays(tokens: TokenStream): DaySelection | undefined {
-  if (!tokens.sees('days') && !tokens.sees('except')) return undefined;
-
-  const before = tokens.attempt(parseExclusion);
+  const announced = tokens.sees('except', 'days') && tokens.take('except');
   const list = parseDayList(tokens);
-  if (before) return { ...(list ?? NO_DAYS), excluded: before };
-  return (
-    list && { ...list, excluded: tokens.attempt(parseLaterExclusion) ?? [] }
-  );
+  if (!list) return undefined;
+  return announced || tokens.take('excepted')
+    ? { excluded: list.days, days: [], ...parseDayList(tokens) }
+    : { excluded: tokens.attempt(parseLaterExclusion) ?? [], ...list };
 }
 
-/** list := days (to days)? (and? list)? */
+/** list := range (and* range)* */
 function parseDayList(tokens: TokenStream): DayList | undefined {
+  let list = parseRange(tokens);
+  while (list) {
+    const next = tokens.attempt(parseNextRange);
+    if (!next) break;
+    list = {
+      days: [...new Set([...list.days, ...next.days])],
+      workdays: list.workdays ?? next.workdays,
+    };
+  }
+  return list;
+}
+
+function parseNextRange(tokens: TokenStream) {
+  tokens.skip('and');
+  return parseRange(tokens);
+}
+
+/** range := days (to days until?)? */
+function parseRange(tokens: TokenStream): DayList | undefined {
   const start = tokens.position;
   const first = tokens.take('days');
   if (!first) return undefined;
 
   const last = tokens.attempt(() => tokens.take('to') && tokens.take('days'));
-  const days = last
-    ? (rangeBetween(first, last) ?? tokens.fail(start))
-    : first.days;
-  if (last) tokens.take('until');
-
-  const rest =
-    tokens.attempt(() => {
-      tokens.skip('and');
-      return parseDayList(tokens);
-    }) ?? NO_DAYS;
-  return {
-    days: [...new Set([...days, ...rest.days])],
-    workdays: first.workdays ?? rest.workdays,
-    daily: first.daily && rest === NO_DAYS,
-  };
+  if (!last) {
+    return { days: first.days, workdays: first.workdays, daily: first.daily };
+  }
+  tokens.take('until');
+  return { days: rangeBetween(first, last) ?? tokens.fail(start) };
 }
 
 function rangeBetween(first: Token<'days'>, last: Token<'days'>) {

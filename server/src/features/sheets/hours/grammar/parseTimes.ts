@@ -19,8 +19,9 @@ export type Timing =
 
 export function parseTime(tokens: TokenStream): Time | undefined {
   const time = tokens.take('time');
-  if (time && !isRealTime(time))
+  if (time && !isRealTime(time)) {
     refuse(`${quote(time.text)} is not a time of day`);
+  }
   return time;
 }
 
@@ -66,8 +67,9 @@ export function parseOneEnd(tokens: TokenStream): Timing | undefined {
   const before = tokens.take('to') ?? tokens.take('from');
   const time = parseTime(tokens);
   if (!time) return undefined;
-  if (tokens.take('until') || before?.kind === 'to')
+  if (tokens.take('until') || before?.kind === 'to') {
     return { kind: 'closes', time };
+  }
   return before || tokens.take('to') || tokens.take('from')
     ? { kind: 'opens', time }
     : undefined;

@@ -102,18 +102,21 @@ class Scoper {
     const days = WEEKDAYS.filter(
       day => !this.rules.some(rule => rule.group?.days.includes(day)),
     );
-    if (days.length === 0 || days.length === WEEKDAYS.length)
+    if (days.length === 0 || days.length === WEEKDAYS.length) {
       this.refuseUnused(text);
+    }
     this.nameDays({ days, excluded: [], text });
   }
 
   private nameMeal(meal: Meal, text: string): void {
     if (!this.fresh.days && !this.scope.ownsMeal) this.leave('aside');
     this.ledBy ??= 'meals';
-    if (this.scope.group && this.rules.some(rule => rule.meal === meal))
+    if (this.scope.group && this.rules.some(rule => rule.meal === meal)) {
       this.ledBy = 'days';
-    if (this.ledBy === 'meals' && !this.fresh.days && !this.scope.within)
+    }
+    if (this.ledBy === 'meals' && !this.fresh.days && !this.scope.within) {
       this.scope.group = undefined;
+    }
     this.scope.meal = meal;
     this.scope.ownsMeal = true;
     this.fresh.meal = text;
@@ -128,9 +131,9 @@ class Scoper {
       days.length === closings.length &&
       !text.includes('定休') &&
       later.some(({ kind }) => kind === 'meal');
-    if (meal && isAboutMeal)
+    if (meal && isAboutMeal) {
       this.closings.push({ kind: 'mealLimit', days, meal, only: false, text });
-    else this.closings.push(...closings);
+    } else this.closings.push(...closings);
 
     // As in 土曜はランチのみ 11:00-15:00.
     const [limit] = closings;

@@ -19,7 +19,12 @@ export function addSpan(
   span: TypedSpan,
   rule: Rule,
 ): Sitting[] {
-  const sitting = { group: rule.group, meal: rule.meal, ...span };
+  const sitting = {
+    group: rule.group,
+    meal: rule.meal,
+    lastOrder: undefined,
+    ...span,
+  };
   const isOutranked = day.some(
     other =>
       overlap(other, span) &&
@@ -54,8 +59,9 @@ function replacedBy(
   const anchor = rule.meal
     ? others.findLast(other => other.meal === rule.meal)
     : others.findLast(() => rule.within === '(');
-  if (anchor && overlap(anchor, sitting))
+  if (anchor && overlap(anchor, sitting)) {
     return others.filter(other => overlap(other, sitting));
+  }
 
   const rivals = others.filter(other =>
     group.spans.some(span => overlap(other, span)),
@@ -98,8 +104,9 @@ function isOnTwelveHourClock(
   if (sitting.twelveHour) return false;
   if (rule.fresh.meal && rule.meal === 'lunch') return runsAllNight(sitting);
   const endsByNoon = sitting.close <= NOON;
-  if (rule.ownsMeal && rule.meal === 'dinner')
+  if (rule.ownsMeal && rule.meal === 'dinner') {
     return endsByNoon || sitting.open < 10 * 60;
+  }
   return (
     endsByNoon &&
     !rule.meal &&

@@ -9,7 +9,11 @@ import { addSpan, type Sitting } from './addSpan.ts';
 const LONGEST_WIND_DOWN = 90;
 
 /** A day after one rule, or undefined where the rule does not fit it. */
-export function changeDay(day: Sitting[], rule: Rule): Sitting[] | undefined {
+export function changeDay(
+  day: Sitting[],
+  rule: Rule,
+  nextDay: Sitting[],
+): Sitting[] | undefined {
   const { timing } = rule;
   switch (timing.kind) {
     case 'span':
@@ -18,8 +22,9 @@ export function changeDay(day: Sitting[], rule: Rule): Sitting[] | undefined {
       return cutOut(day, timing.span);
     case 'opens':
     case 'closes':
-      if (isMenuRemark(day, rule))
+      if (isMenuRemark(day, rule)) {
         return day.some(each => minuteIn(each, timing.time)) ? day : undefined;
+      }
       return (
         rule.group &&
         (timing.kind === 'opens' ? openAt : closeAt)(day, timing.time, rule)
@@ -27,13 +32,7 @@ export function changeDay(day: Sitting[], rule: Rule): Sitting[] | undefined {
     case 'lastOrder':
       return setLastOrders(day, timing.times, rule);
     case 'beforeClose':
-      return day.length > 0 &&
-        day.every(each => each.close - timing.minutes > each.open)
-        ? day.map(each => ({
-            ...each,
-            lastOrder: each.lastOrder ?? each.close - timing.minutes,
-          }))
-        : undefined;
+      return stopOrdersEarly(day, timing.minutes, nextDay);
   }
 }
 
@@ -77,6 +76,26 @@ function setLastOrders(
   });
 }
 
+function stopOrdersEarly(
+  day: Sitting[],
+  minutes: number,
+  nextDay: Sitting[],
+): Sitting[] | undefined {
+  if (
+    day.length === 0 ||
+    day.some(({ open, close }) => close - minutes <= open)
+  ) {
+    return undefined;
+  }
+  return day.map(sitting => {
+    const { close, lastOrder = close - minutes } = sitting;
+    const staysOpen = nextDay.some(
+      ({ open }) => open + MINUTES_PER_DAY <= close,
+    );
+    return staysOpen ? sitting : { ...sitting, lastOrder };
+  });
+}
+
 const concerned = (day: Sitting[], rule: Rule) =>
   day
     .filter(sitting => !rule.ownsMeal || sitting.meal === rule.meal)
@@ -114,8 +133,9 @@ function openAt(day: Sitting[], time: Time, rule: Rule): Sitting[] | undefined {
     !first ||
     open >= MINUTES_PER_DAY ||
     (first.twelveHour && lacksHalf(time))
-  )
+  ) {
     return undefined;
+  }
 
   // "ディナー17:00-23:00(土日は16:00〜)" moves dinner and keeps lunch.
   const keepsEarlier =
@@ -134,8 +154,9 @@ function cutOut(day: Sitting[], pause: Span): Sitting[] | undefined {
   const isInside = around.every(
     ({ open, close }) => open <= pause.open && pause.close < close,
   );
-  if (around.length === 0 || !isInside || pause.close >= MINUTES_PER_DAY)
+  if (around.length === 0 || !isInside || pause.close >= MINUTES_PER_DAY) {
     return undefined;
+  }
 
   return day.flatMap(sitting =>
     around.includes(sitting)

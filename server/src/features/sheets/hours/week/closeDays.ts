@@ -10,8 +10,9 @@ import { limitMeal, type Week } from './planWeek.ts';
 export function closeDays(week: Week, closings: readonly Closing[]): void {
   for (const closing of closings) {
     if (closing.kind === 'mealLimit') limitMeal(week, closing);
-    if (closing.kind === 'holiday' || closing.kind === 'holidayEve')
+    if (closing.kind === 'holiday' || closing.kind === 'holidayEve') {
       week[closing.kind] = [];
+    }
     if (
       closing.kind === 'weekday' &&
       !closing.onHoliday &&
@@ -24,8 +25,9 @@ export function closeDays(week: Week, closings: readonly Closing[]): void {
     refuse('leaves no day of the week open');
   }
   for (const day of WEEKDAYS) {
-    if (givesWay(day, closings) && week[day].length === 0)
+    if (givesWay(day, closings) && week[day].length === 0) {
       week[day] = hoursOnHoliday(day, week);
+    }
   }
 }
 

@@ -1,6 +1,12 @@
 import { WEEKDAYS } from '@cheap-eats/domain';
 import { quote, refuse } from '../../problems.ts';
-import { DAY_KINDS, type DayKind, isWeekday, SUNDAY } from '../days.ts';
+import {
+  DAY_KINDS,
+  type DayKind,
+  isWeekday,
+  SUNDAY,
+  weekdayAt,
+} from '../days.ts';
 import type { MealLimit } from '../grammar/closings.ts';
 import type { Rule } from '../grammar/toRules.ts';
 import { holds } from '../spans.ts';
@@ -28,14 +34,21 @@ export function planWeek(rules: readonly Rule[]): Week {
   const named = new Set<DayKind>();
   for (const rule of rules) {
     for (const day of rule.group?.days ?? []) {
-      if (!isWeekday(day) && !named.has(day))
+      if (!isWeekday(day) && !named.has(day)) {
         week[day] = startingHours(day, week, rule);
+      }
       named.add(day);
     }
     const days = isGeneralRemark(rule, rules)
       ? DAY_KINDS
       : (rule.group?.days ?? DAY_KINDS);
-    const changed = days.map(day => changeDay(week[day], rule));
+    const changed = days.map(day =>
+      changeDay(
+        week[day],
+        rule,
+        week[isWeekday(day) ? weekdayAt(day + 1) : day],
+      ),
+    );
     const missesADay = days.some(
       (day, index) =>
         !changed[index] && (week[day].length > 0 || !isWeekday(day)),

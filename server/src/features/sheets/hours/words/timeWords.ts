@@ -10,8 +10,9 @@ const SUFFIX =
   '(?:\\s*(?<suffix>[ap])\\.?m\\.?(?!\\d))?(?<after>\\s*\\(?(?:the )?next day\\)?|\\(翌日?\\))?';
 
 function halfOf(prefix: string, hour: number): Time['half'] {
-  if (/^(?:深夜|夜中|夜)$/.test(prefix))
+  if (/^(?:深夜|夜中|夜)$/.test(prefix)) {
     return hour < 6 || hour === 12 ? 'am' : 'pm';
+  }
   if (prefix === '昼') return hour < 6 ? 'pm' : undefined;
   return /^(?:午後|夕方|p)/i.test(prefix) ? 'pm' : 'am';
 }

@@ -6,7 +6,7 @@ import { SHIFT_WORDS } from './shiftWords.ts';
 import { TIME_WORDS } from './timeWords.ts';
 import type { Token, Word } from './tokens.ts';
 
-export interface Vocabulary {
+interface Vocabulary {
   words: readonly Word[];
   /** Tries every word in one pass, with a capture for each. */
   survey: RegExp;

@@ -44,7 +44,7 @@ export type Keyword =
   | 'particle'
   | 'filler';
 
-export type Meaning =
+type Meaning =
   | { kind: Keyword }
   | ({ kind: 'time' } & Time)
   | { kind: 'beforeClose'; minutes: number }
