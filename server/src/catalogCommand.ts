@@ -1,5 +1,5 @@
 import { Command, InvalidArgumentError } from 'commander';
-import { explainFailure } from './commands/terminal.ts';
+import { explainFailure, ignoreClosedPipe } from './commands/terminal.ts';
 import { runCommand } from './OperatorError.ts';
 
 const collect = (value: string, earlier: string[] = []) => [...earlier, value];
@@ -102,4 +102,6 @@ program
   .option('--dismiss <id...>', "close these places' reports instead")
   .action(lazily(() => import('./commands/reports.ts')));
 
+process.stdout.on('error', ignoreClosedPipe);
+process.stderr.on('error', ignoreClosedPipe);
 await runCommand(() => program.parseAsync().catch(explainFailure));

@@ -74,6 +74,7 @@ export async function writePmtiles(
   path: string,
   source: TileSource,
   addresses: TileAddress[],
+  metadata: object = { attribution: source.credit },
 ) {
   const inOrder = [...addresses].sort(
     (a, b) => zxyToTileId(...a) - zxyToTileId(...b),
@@ -98,7 +99,7 @@ export async function writePmtiles(
     encodeDirectory([
       { tileId: 0, offset: 0, length: leaf.length, runLength: 0 },
     ]),
-    gzipSync(JSON.stringify({ attribution: source.credit })),
+    gzipSync(JSON.stringify(metadata)),
     leaf,
     Buffer.concat(tiles),
   ];

@@ -1,5 +1,5 @@
 import { readFiles, type ReadingFlags } from './readFiles.ts';
-import { count, print, warn } from './terminal.ts';
+import { count, print } from './terminal.ts';
 
 /** Only a row that relies on a stored menu needs the database. */
 async function storedMenus() {
@@ -12,15 +12,11 @@ export default async function check(
   paths: string[],
   flags: ReadingFlags & { json?: boolean },
 ) {
-  const { listings, overBudget, menus } = await readFiles(paths, {
+  const { listings, menus } = await readFiles(paths, {
     ...flags,
     storedMenus,
     maxLines: Infinity,
   });
-  if (overBudget.length > 0) {
-    const branches = count(overBudget.length, 'branch', 'branches');
-    warn(`${branches} would be delisted: the chain's price is over ¥1,000.`);
-  }
   if (!flags.json) {
     print(
       `Read ${count(listings.length, 'place')} and ${count(menus.length, 'menu line')}.`,

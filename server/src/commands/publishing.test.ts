@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { createTestCatalog } from '../../../test/support/catalog.ts';
@@ -6,7 +7,6 @@ import { makeRestaurant } from '../../../test/support/restaurants.ts';
 import { writePmtiles } from '../../../test/support/tiles.ts';
 import { importRestaurants } from '../features/catalog/index.ts';
 import { fileReport } from '../features/reports/reports.ts';
-import { rm } from 'node:fs/promises';
 
 const diner = makeRestaurant({ id: 'diner', priceCheckedAt: '2024-06-01' });
 const stall = makeRestaurant({ id: 'stall', priceCheckedAt: '2020-06-01' });
@@ -44,8 +44,13 @@ it('publishes with progress, and to the same bytes in any time zone', async () =
     [14, 14552, 6451],
   ]);
   const BASEMAP_PATH = 'map.pmtiles';
-  const { stdout } = await run('publish', { BASEMAP_PATH, TZ: 'Asia/Tokyo' });
-  expect(stdout).toContain('[1/1] tokyo version 1: 2 places, 1 tile,');
+  await importRestaurants(catalog.db, [makeRestaurant({ cityId: 'nara' })]);
+  const { stdout, stderr } = await run('publish', {
+    BASEMAP_PATH,
+    TZ: 'Asia/Tokyo',
+  });
+  expect(stderr).toBe('The base map has no streets for nara.\n');
+  expect(stdout).toContain('[1/2] tokyo version 1: 2 places, 1 tile,');
 
   const served = await catalog.served();
   await rm(catalog.dataDir, { recursive: true });

@@ -7,6 +7,13 @@ export const print = (line: string) => console.log(terminalSafe(line));
 
 export const warn = (line: string) => console.error(terminalSafe(line));
 
+/** A reader that leaves early, as `head` does, must not interrupt a publish. */
+export function ignoreClosedPipe(error: NodeJS.ErrnoException) {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+}
+
 /** A full disk or a forbidden folder is the operator's to fix too. */
 export function explainFailure(error: Error): never {
   throw error instanceof OperatorError || 'syscall' in error

@@ -60,3 +60,13 @@ it('names the fault and the setting for a file that will not do', async () => {
   await expect(openPmtiles(page)).rejects.toThrow(/magic number.*BASEMAP_PATH/);
   await expect(openPmtiles(half)).rejects.toThrow(/cut short.*BASEMAP_PATH/);
 });
+
+it('refuses another schema, which would give packs without streets', async () => {
+  const path = join(folder, 'other');
+  await writePmtiles(path, makeTileSource(), [[14, 0, 0]], {
+    vector_layers: [{ id: 'roads' }],
+  });
+  await expect(openPmtiles(path)).rejects.toThrow(
+    'not in the OpenMapTiles schema',
+  );
+});

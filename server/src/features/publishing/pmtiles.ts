@@ -9,6 +9,7 @@ const metadataSchema = z.object({
   attribution: z
     .string()
     .default('© OpenMapTiles © OpenStreetMap contributors'),
+  vector_layers: z.array(z.object({ id: z.string() })).optional(),
 });
 
 async function readRange(path: string, position: number, length: number) {
@@ -39,11 +40,23 @@ const toPlainText = (html: string) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+const refuse =
+  (path: string) =>
+  (error: Error): never => {
+    throw new OperatorError(
+      `Cannot read the base map ${path} (${error.message}). Set BASEMAP_PATH to a PMTiles archive; docs/packs.md says how to make one.`,
+    );
+  };
+
 async function readArchive(path: string): Promise<TileSource> {
   const archive = new PMTiles(fileSource(path));
   const header = await archive.getHeader();
   if (header.tileType !== TileType.Mvt) {
     throw new Error('it holds no vector tiles');
+  }
+  const metadata = metadataSchema.parse(await archive.getMetadata());
+  if (metadata.vector_layers?.every(({ id }) => id !== 'transportation')) {
+    throw new Error('its tiles are not in the OpenMapTiles schema');
   }
   const lastByte = header.tileDataOffset + (header.tileDataLength ?? 0) - 1;
   if ((await readRange(path, lastByte, 1)).length === 0) {
@@ -61,23 +74,17 @@ async function readArchive(path: string): Promise<TileSource> {
     hash.update(await readRange(path, offset, length));
   }
 
-  const { attribution } = metadataSchema.parse(await archive.getMetadata());
   return {
     fingerprint: hash.digest('hex'),
-    credit: toPlainText(attribution),
+    credit: toPlainText(metadata.attribution),
     minZoom: header.minZoom,
     maxZoom: header.maxZoom,
     async read(zoom, x, y) {
-      const tile = await archive.getZxy(zoom, x, y);
+      const tile = await archive.getZxy(zoom, x, y).catch(refuse(path));
       return tile && new Uint8Array(tile.data);
     },
   };
 }
 
-export function openPmtiles(path: string): Promise<TileSource> {
-  return readArchive(path).catch((error: Error) => {
-    throw new OperatorError(
-      `Cannot read the base map ${path} (${error.message}). Set BASEMAP_PATH to a PMTiles archive; docs/packs.md says how to make one.`,
-    );
-  });
-}
+export const openPmtiles = (path: string) =>
+  readArchive(path).catch(refuse(path));

@@ -118,6 +118,7 @@ describe('after an interruption', () => {
 describe('a damaged folder', () => {
   it.each([
     ['emptied', () => rm(catalog.dataDir, { recursive: true })],
+    ['missing its index', () => rm(join(catalog.dataDir, 'index.json'))],
     ['missing a file', () => rm(tokyoPath('1/records.json'))],
     ['holding half a pack', () => truncate(tokyoPath('1/pack.zip'), 100)],
   ])('%s is rebuilt as it was', async (_, damage) => {
@@ -131,6 +132,13 @@ describe('a damaged folder', () => {
     await damage();
     await catalog.publish();
     expect(await state()).toEqual(before);
+  });
+
+  it('with half an index is named, with the fix', async () => {
+    await truncate(join(catalog.dataDir, 'index.json'), 20);
+    await expect(catalog.publish()).rejects.toThrow(
+      'index.json is damaged. Delete it',
+    );
   });
 
   it('gets new numbers where the bytes come out differently', async () => {

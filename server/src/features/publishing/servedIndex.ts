@@ -12,13 +12,24 @@ export type Edition = Omit<City, keyof CityFacts>;
 /** The edition being served for each published city, by the city's id. */
 export type ServedIndex = Record<string, Edition>;
 
+function parseIndex(
+  text: string,
+  path: string,
+): { format: number; cities: ServedIndex } {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new OperatorError(`${path} is damaged. Delete it and publish again.`);
+  }
+}
+
 export async function readServedIndex(dataDir: string): Promise<ServedIndex> {
   const path = indexPath(dataDir);
   const text = await unlessMissing(readFile(path, 'utf8'));
   if (text === undefined) {
     return {};
   }
-  const index: { format: number; cities: ServedIndex } = JSON.parse(text);
+  const index = parseIndex(text, path);
   if (index.format !== INDEX_FORMAT) {
     throw new OperatorError(
       `${path} was written by a newer release of the server. Update this one.`,
