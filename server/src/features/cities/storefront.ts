@@ -1,6 +1,7 @@
 import { CITY_FACTS, unpublishedCity, type City } from '@cheap-eats/domain';
 import { hash } from 'node:crypto';
-import { open, readFile, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   indexPath,
@@ -8,7 +9,6 @@ import {
   versionFolder,
 } from '../publishing/dataFolder.ts';
 import { inEveryEncoding, type Encoding } from '../publishing/encodings.ts';
-import { unlessMissing } from '../publishing/files.ts';
 import { formatList, type ListFormat } from '../publishing/listFormats.ts';
 import { readServedIndex } from '../publishing/servedIndex.ts';
 import type { PreparedJson } from './sendJson.ts';
@@ -69,21 +69,19 @@ async function loadStorefront(dataDir: string): Promise<Storefront> {
 
 /**
  * Looks at the index's stamp on each call, since file watchers miss changes on
- * a folder that machines share. Calls that overlap share one look.
+ * a folder that machines share.
  */
 export function followStorefront(dataDir: string): () => Promise<Storefront> {
   const path = indexPath(dataDir);
   let loaded: { stamp: string; storefront: Storefront } | undefined;
-  let looking: Promise<Storefront> | undefined;
 
-  async function look() {
-    const file = await unlessMissing(stat(path));
+  return async () => {
+    // A trip through the thread pool would cost more than the call itself.
+    const file = statSync(path, { throwIfNoEntry: false });
     const stamp = `${file?.ino} ${file?.mtimeMs}`;
     if (loaded?.stamp !== stamp) {
       loaded = { stamp, storefront: await loadStorefront(dataDir) };
     }
     return loaded.storefront;
-  }
-
-  return () => (looking ??= look().finally(() => (looking = undefined)));
+  };
 }
