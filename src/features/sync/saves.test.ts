@@ -55,6 +55,33 @@ describe('signed out', () => {
     expect(b.saved()).toEqual(['ramen']);
     expect(onServer.saved()).toEqual(['ramen']);
   });
+
+  test('it does so even if a jumping clock dated the removal tomorrow', async () => {
+    const { a, b, onServer } = twoPhones();
+    await a.signIn();
+    await a.save('ramen');
+    a.clock.skew = DAY;
+    await a.remove('ramen');
+    await b.save('ramen');
+    await b.signIn();
+
+    expect(onServer.saved()).toEqual(['ramen']);
+  });
+
+  test('a merge held up by an outage revives nothing removed after the sign-in', async () => {
+    const { a, b, onServer } = twoPhones();
+    await b.save('ramen');
+    b.line.lostReplies = ['readSaved'];
+    await b.signIn();
+    await pass(MINUTE);
+    await a.signIn();
+    await a.save('ramen');
+    await a.remove('ramen');
+    b.line.lostReplies = [];
+    await b.refresh();
+
+    expect([b.saved(), onServer.saved()]).toEqual([[], []]);
+  });
 });
 
 describe('on two phones', () => {

@@ -117,7 +117,7 @@ const WEIGHTS = {
   log: 6,
   reprice: 3,
   move: 2,
-  erase: 1,
+  erase: 2,
   signIn: 4,
   endSession: 1,
   restart: 2,

@@ -25,7 +25,7 @@ export interface PlaceChange extends Queued {
   madeAt: number;
   /** The place's last stamp that the phone had seen by then. */
   seen?: Timestamp;
-  /** An anonymous save that a sign-in brought along: it beats any removal. */
+  /** An anonymous save that a sign-in brought along at `madeAt`. */
   isMerged?: true;
   /** Fixed and stored before the first try, so that every retry repeats it. */
   stamp?: Timestamp;

@@ -1,41 +1,12 @@
-import { stampChange, type Timestamp } from '@cheap-eats/domain';
 import type { AppThunk } from '@app/store';
 import type { OpenSession } from '@features/account';
-import {
-  changesSettled,
-  latestStamp,
-  type Change,
-  type Outcome,
-} from '../outbox/changes';
-import { changesStamped } from '../outbox/outboxSlice';
+import { changesSettled, type Change, type Outcome } from '../outbox/changes';
 import { selectWaitingChanges } from '../outbox/selectors';
-import { selectServerChange } from '../saves';
 import { sendChange } from './sendChange';
-import { selectClockOffset } from './senderSlice';
+import { stampNewChanges } from './stampNewChanges';
 
 /** Each settling rewrites the stored copy, so a long outbox settles in batches. */
 const BATCH_SIZE = 50;
-
-/** Dates each new save and removal by the server's clock, and after all that it had seen. */
-const stampNewChanges =
-  (): AppThunk =>
-  (dispatch, getState, { clock }) => {
-    const state = getState();
-    const stamps: Record<string, Timestamp> = {};
-    for (const change of selectWaitingChanges(state)) {
-      if (change.kind === 'place' && !change.stamp) {
-        const { restaurantId, madeAt, isMerged, seen } = change;
-        const onServer = isMerged && selectServerChange(state, restaurantId);
-        stamps[change.id] = stampChange(
-          Math.min(madeAt, clock.now()) + selectClockOffset(state),
-          latestStamp(seen, onServer?.at),
-        );
-      }
-    }
-    if (Object.keys(stamps).length > 0) {
-      dispatch(changesStamped(stamps));
-    }
-  };
 
 const sendBatch =
   (session: OpenSession, batch: Change[]): AppThunk<Promise<void>> =>
