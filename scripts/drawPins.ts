@@ -10,7 +10,7 @@ import {
 const plain = { height: PILL_HEIGHTS.plain, edgeWidth: 0.67 };
 const pills = {
   light: { ...plain, fill: lightColors.card, edge: lightColors.line },
-  dark: { ...plain, fill: darkColors.page, edge: darkColors.controlLine },
+  dark: { ...plain, fill: darkColors.track, edge: darkColors.controlLine },
   selected: {
     height: PILL_HEIGHTS.selected,
     edgeWidth: 2,

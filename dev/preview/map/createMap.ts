@@ -5,7 +5,12 @@ import {
   type MapImage,
   type MapViewProps,
 } from '@services/mapView';
-import { addProtocol, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import {
+  addProtocol,
+  Map as MapLibre,
+  prewarm,
+  setWorkerUrl,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {
@@ -35,6 +40,7 @@ const serve = (
   }));
 
 setWorkerUrl(workerUrl);
+prewarm();
 serve(GLYPH_PROTOCOL, readGlyphs);
 serve(BROWSER_FILE_PROTOCOL, readBrowserFile);
 

@@ -1,5 +1,11 @@
 import { boxHolds } from '@cheap-eats/domain';
-import { cameraFitting, cameraOn, clearBox, offsetOf } from './framing';
+import {
+  cameraFitting,
+  cameraOn,
+  cameraRevealing,
+  clearBox,
+  offsetOf,
+} from './framing';
 
 const frame = { width: 390, height: 640, top: 90, bottom: 250 };
 const zooms = { min: 4, max: 17 };
@@ -35,4 +41,16 @@ it('gives a usable camera for one point, and when cards cover the whole map', ()
   expect(
     cameraFitting([139, 35, 139.01, 35.01], covered, zooms).zoom,
   ).toBeGreaterThan(10);
+});
+
+it.each([
+  ['just clear of the card', frame, 346],
+  ['into the middle of a narrow gap', { ...frame, top: 350 }, 370],
+])('pans a covered place %s', (_, covered, expectedY) => {
+  const camera = { center: { lat: 35.68, lng: 139.76 }, zoom: 15 };
+  const place = { lat: 35.676, lng: 139.761 };
+  const { x, y } = offsetOf(cameraRevealing(place, camera, covered), place);
+
+  expect(x).toBeCloseTo(offsetOf(camera, place).x);
+  expect(covered.height / 2 + y).toBeCloseTo(expectedY, 1);
 });

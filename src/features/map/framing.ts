@@ -12,6 +12,8 @@ export interface Frame {
 /** Keeps a whole pill, and some air, between a place and the edge. */
 const MARGIN = { x: 60, y: 44 };
 
+const clearHeight = ({ height, top, bottom }: Frame) => height - top - bottom;
+
 /** Degrees to a point. Over one screen the projection is as good as even. */
 function scaleOf({ center, zoom }: Camera): LatLng {
   const lng = 360 / (512 * 2 ** zoom);
@@ -58,7 +60,8 @@ export function cameraRevealing(
   camera: Camera,
   frame: Frame,
 ): Camera {
-  const [west, south, east, north] = clearBox(camera, frame, -MARGIN.y);
+  const margin = Math.min(MARGIN.y, clearHeight(frame) / 2);
+  const [west, south, east, north] = clearBox(camera, frame, -margin);
   const beyond = (value: number, low: number, high: number) =>
     value - Math.max(low, Math.min(high, value));
   const lat = camera.center.lat + beyond(place.lat, south, north);
@@ -73,9 +76,8 @@ export function cameraFitting(
 ): Camera {
   const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const scale = scaleOf({ center, zoom: 0 });
-  const clearHeight = frame.height - frame.top - frame.bottom;
   const width = Math.max(frame.width - 2 * MARGIN.x, MARGIN.x);
-  const height = Math.max(clearHeight - 2 * MARGIN.y, MARGIN.y);
+  const height = Math.max(clearHeight(frame) - 2 * MARGIN.y, MARGIN.y);
   const zoom = Math.min(
     Math.log2((width * scale.lng) / (east - west)),
     Math.log2((height * scale.lat) / (north - south)),

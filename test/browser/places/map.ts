@@ -1,7 +1,7 @@
 import { cityCenter, findCityFacts } from '@cheap-eats/domain';
 import { everyDay, makeRestaurant } from '../../support/restaurants.ts';
 
-export const MATSUE = cityCenter(findCityFacts('matsue')!);
+const MATSUE = cityCenter(findCityFacts('matsue')!);
 
 /** A point so many metres from the centre of Matsue. */
 export const inMatsue = (north: number, east: number) => ({

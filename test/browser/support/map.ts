@@ -1,4 +1,4 @@
-import type { LatLng } from '@cheap-eats/domain';
+import { haversineMeters, type LatLng } from '@cheap-eats/domain';
 import { expect, type Page } from '@playwright/test';
 
 export interface DrawnPin extends LatLng {
@@ -106,6 +106,7 @@ export function mapOf(page: Page) {
   }
 
   return {
+    card: page.getByRole('region', { name: /^(Selected place|選択中のお店)$/ }),
     camera,
     count,
     pins,
@@ -127,6 +128,11 @@ export function mapOf(page: Page) {
       await settled();
       await page.evaluate(to => void window.previewMap!.jumpTo(to), view);
     },
+    labels: async () => (await pins()).map(({ label }) => label).sort(),
+    expectCenter: (place: LatLng) =>
+      expect
+        .poll(async () => haversineMeters((await camera()).center, place))
+        .toBeLessThan(10),
     expectStreets: () => expect.poll(() => count('streets')).toBeGreaterThan(0),
   };
 }

@@ -1,5 +1,5 @@
 import { bearingDegrees, type LatLng } from '@cheap-eats/domain';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme } from '@app/theme';
@@ -25,7 +25,7 @@ const Bearing = ({ from, to }: BearingProps) => {
   return (
     <View style={[styles.strip, { backgroundColor: colors.primaryTint }]}>
       <View style={{ transform: [{ rotate: `${degrees}deg` }] }}>
-        <Icon glyph={Navigation2} color="primary" size={18} />
+        <Icon glyph={ArrowUp} color="primary" size={18} />
       </View>
       <Text variant="label" color="primary" style={styles.words}>
         {t(`bearing.${start}`, { distance, direction })}

@@ -2,7 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { floatingShadow, radius, spacing, useTheme } from '@app/theme';
+import { radius, spacing, useTheme } from '@app/theme';
 import Icon from '@components/Icon';
 import Touchable from '@components/Touchable';
 import { selectCityHere, selectCurrentCity } from '@features/cities';
@@ -10,6 +10,7 @@ import { useLocate } from '@features/location';
 import { useNames } from '@features/preferences';
 import { useAppSelector, useAppStore } from '@hooks/useStore';
 import { notify } from '@utils/notify';
+import { useFloatingSurface } from '../hooks/useFloatingSurface';
 import { goToUser } from '../mapActions';
 
 const SIZE = 48;
@@ -17,6 +18,7 @@ const SIZE = 48;
 const LocateButton = () => {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
+  const surface = useFloatingSurface();
   const store = useAppStore();
   const locate = useLocate();
   const city = useNames(useAppSelector(selectCurrentCity)).primary;
@@ -39,7 +41,7 @@ const LocateButton = () => {
       aria-label={t('locate')}
       aria-busy={isLooking}
       onPress={goHere}
-      style={[styles.button, { backgroundColor: colors.card }]}
+      style={[styles.button, surface]}
     >
       {isLooking ? (
         <ActivityIndicator aria-hidden color={colors.primary} />
@@ -52,7 +54,6 @@ const LocateButton = () => {
 
 const styles = StyleSheet.create({
   button: {
-    ...floatingShadow,
     alignSelf: 'flex-end',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,4 @@
-import {
-  boxHolds,
-  haversineMeters,
-  type CityIndex,
-  type LatLng,
-  type Pin,
-} from '@cheap-eats/domain';
+import { boxHolds, type Pin } from '@cheap-eats/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
@@ -17,20 +11,13 @@ import { useAppDispatch, useAppSelector } from '@hooks/useStore';
 import { cameraOn, clearBox, type Frame } from '../framing';
 import { switchCityInPlace } from '../mapActions';
 import { cameraGlided } from '../mapSlice';
-import type { Matches } from '../matches';
+import { nearestOf, type Matches } from '../matches';
 import { selectCamera, selectCityPannedTo } from '../selectors';
 
 interface MapOfferProps {
   matches: Matches;
   pins: Pin[];
   frame: Frame;
-}
-
-function nearestMatch({ columns }: CityIndex, rows: Uint32Array, from: LatLng) {
-  const { lat, lng } = columns.places;
-  return Array.from(rows, row => ({ lat: lat[row]!, lng: lng[row]! })).reduce(
-    (a, b) => (haversineMeters(from, a) <= haversineMeters(from, b) ? a : b),
-  );
 }
 
 /** The way on from a part of the map that has no pins. */
@@ -60,8 +47,10 @@ const MapOffer = ({ matches: { index, rows }, pins, frame }: MapOfferProps) => {
     return null;
   }
   const showNearest = () => {
-    const place = nearestMatch(index, rows, camera.center);
-    dispatch(cameraGlided(cameraOn(place, camera.zoom, frame)));
+    const place = nearestOf(index, rows, camera.center);
+    if (place) {
+      dispatch(cameraGlided(cameraOn(place, camera.zoom, frame)));
+    }
   };
   return (
     <PillButton

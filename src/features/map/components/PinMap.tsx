@@ -1,9 +1,4 @@
-import {
-  haversineMeters,
-  type CityIndex,
-  type LatLng,
-  type Pin,
-} from '@cheap-eats/domain';
+import type { CityIndex, LatLng, Pin } from '@cheap-eats/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +15,7 @@ import type { Preview } from '../hooks/usePreview';
 import { useShapes } from '../hooks/useShapes';
 import { openPin } from '../mapActions';
 import { selectionChanged } from '../mapSlice';
+import { nearestOf } from '../matches';
 import { describeMap } from '../style/describeMap';
 
 interface PinMapProps {
@@ -46,15 +42,15 @@ const PinMap = ({ MapView, index, pins, preview, frame }: PinMapProps) => {
 
   function press(at: LatLng, placeIds: string[]) {
     Keyboard.dismiss();
-    const [nearest] = pins
-      .filter(pin => index && placeIds.includes(index.idAt(pin.row)))
-      .sort((a, b) => haversineMeters(at, a) - haversineMeters(at, b));
-    if (index && nearest) {
-      if (index.idAt(nearest.row) !== preview?.lead.id) {
-        dispatch(openPin(index, nearest, frame));
-      }
-    } else if (placeIds.length === 0) {
+    if (!index || placeIds.length === 0) {
       dispatch(selectionChanged(null));
+      return;
+    }
+    const pressedRows = placeIds.flatMap(id => index.rowOf(id) ?? []);
+    const pressed = nearestOf(index, pressedRows, at);
+    const pin = pins.find(({ row }) => row === pressed?.row);
+    if (pin && index.idAt(pin.row) !== preview?.lead.id) {
+      dispatch(openPin(index, pin, frame));
     }
   }
 

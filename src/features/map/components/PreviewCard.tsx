@@ -4,11 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { floatingShadow, radius, spacing, useTheme } from '@app/theme';
+import { radius, spacing, useTheme } from '@app/theme';
 import { PlaceRow } from '@features/places';
 import { SaveButton } from '@features/saved';
 import { useAppDispatch } from '@hooks/useStore';
 import { useBackButton } from '../hooks/useBackButton';
+import { useFloatingSurface } from '../hooks/useFloatingSurface';
 import type { Preview } from '../hooks/usePreview';
 import { selectionChanged } from '../mapSlice';
 import PreviewHeader from './PreviewHeader';
@@ -28,6 +29,7 @@ const PreviewCard = ({
 }: PreviewCardProps) => {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
+  const surface = useFloatingSurface();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const close = useCallback(() => dispatch(selectionChanged(null)), [dispatch]);
@@ -65,7 +67,7 @@ const PreviewCard = ({
       maxDynamicContentSize={maxHeight}
       handleComponent={null}
       backgroundComponent={null}
-      style={[styles.card, { backgroundColor: colors.card }]}
+      style={[styles.card, surface]}
       onClose={close}
     >
       <BottomSheetFlatList
@@ -88,7 +90,6 @@ const PreviewCard = ({
 
 const styles = StyleSheet.create({
   card: {
-    ...floatingShadow,
     marginHorizontal: spacing.md,
     borderRadius: radius.card,
   },

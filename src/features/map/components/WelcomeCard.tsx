@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { floatingShadow, radius, spacing } from '@app/theme';
+import { radius, spacing } from '@app/theme';
 import Card from '@components/Card';
 import Gradient from '@components/Gradient';
 import Icon from '@components/Icon';
@@ -10,6 +10,7 @@ import PillButton from '@components/PillButton';
 import Text from '@components/Text';
 import { preferencesChanged, selectPreferences } from '@features/preferences';
 import { useAppDispatch, useAppSelector } from '@hooks/useStore';
+import { useFloatingSurface } from '../hooks/useFloatingSurface';
 
 interface WelcomeCardProps {
   maxHeight: number;
@@ -17,13 +18,14 @@ interface WelcomeCardProps {
 
 const WelcomeCard = ({ maxHeight }: WelcomeCardProps) => {
   const { t } = useTranslation('map');
+  const surface = useFloatingSurface();
   const dispatch = useAppDispatch();
   const { hasSeenWelcome } = useAppSelector(selectPreferences);
   if (hasSeenWelcome) {
     return null;
   }
   return (
-    <Card style={[styles.card, { maxHeight }]}>
+    <Card style={[styles.card, surface, { maxHeight }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.line}>
           <Gradient tone="brand" style={styles.badge}>
@@ -59,7 +61,7 @@ const WelcomeCard = ({ maxHeight }: WelcomeCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: { ...floatingShadow, padding: 0 },
+  card: { padding: 0 },
   content: { gap: spacing.sm, padding: spacing.md + spacing.hair },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   wrapping: { flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

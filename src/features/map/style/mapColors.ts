@@ -9,7 +9,7 @@ const light = {
   road: '#FFFFFF',
   roadEdge: '#E3D6CD',
   motorway: '#FCF3E4',
-  rail: '#BFB0AB',
+  rail: '#CDBFB9',
   label: '#766666',
   waterLabel: '#3F6A86',
 };
@@ -17,17 +17,17 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#241D1E',
-  veil: '#241D1ECC',
-  builtUp: '#292122',
-  park: '#233026',
-  water: '#1B2C38',
-  street: '#362C2D',
-  road: '#453939',
-  roadEdge: '#1E1718',
-  motorway: '#4F413B',
-  rail: '#655756',
-  label: '#A59492',
+  land: '#130E0F',
+  veil: '#130E0FCC',
+  builtUp: '#181213',
+  park: '#16231A',
+  water: '#132532',
+  street: '#261E1F',
+  road: '#332929',
+  roadEdge: '#0D0909',
+  motorway: '#3D322D',
+  rail: '#473B3A',
+  label: '#9A8988',
   waterLabel: '#86A9C0',
 };
 

@@ -1,0 +1,75 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { createFakeServices } from '../../../../test/app/fakeServices';
+import { renderApp } from '../../../../test/app/renderApp';
+import { makeRestaurant } from '../../../../test/support/restaurants';
+
+const udon = makeRestaurant({ id: 'udon', nameEn: 'Corner Udon' });
+const nearby = { lat: udon.lat + 0.004, lng: udon.lng };
+const curry = makeRestaurant({ id: 'curry', nameEn: 'Moat Curry', ...nearby });
+
+async function openMap(options = {}) {
+  const services = createFakeServices({
+    restaurants: [udon, curry],
+    ...options,
+  });
+  const MapView = jest.fn(() => null);
+  await renderApp({ ...services, views: { ...services.views, MapView } });
+  await screen.findByText(/2 meals match/);
+  return { ...services, map: () => MapView.mock.lastCall[0] };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('says that a build with no token has no map, and leads to the list', async () => {
+  await renderApp(createFakeServices({ restaurants: [udon] }));
+  expect(screen.getByText('This build has no map')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Open the list'));
+
+  expect(await screen.findByText('Corner Udon')).toBeOnTheScreen();
+});
+
+it('goes to a late first position if the map has only fallen idle', async () => {
+  const { map, location } = await openMap({ position: null });
+  const { target, shapes } = map();
+
+  act(() => map().onCameraIdle({ ...target, zoom: target.zoom + 1e-9 }));
+  expect(map().shapes).toBe(shapes);
+  act(() => location.report(nearby));
+
+  expect(map().target.center).toEqual(nearby);
+});
+
+it('stays where the user has panned when the first position arrives', async () => {
+  const { map, location } = await openMap({ position: null });
+  const { target } = map();
+
+  act(() =>
+    map().onCameraIdle({ center: { lat: 35.69, lng: 139.77 }, zoom: 14 }),
+  );
+  act(() => location.report(nearby));
+
+  expect(map().target).toBe(target);
+});
+
+it('opens the nearest of the pins under a fingertip', async () => {
+  const { map } = await openMap();
+
+  await act(async () => map().onPress(nearby, ['udon', 'curry']));
+
+  expect(screen.getByText('Moat Curry')).toBeOnTheScreen();
+  expect(screen.queryByText('Corner Udon')).toBeNull();
+});
+
+it("closes the card on Android's back button", async () => {
+  const { map } = await openMap();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await act(async () => map().onPress(udon, ['udon']));
+  const [, pressBack] = listen.mock.lastCall;
+
+  await act(async () => expect(pressBack()).toBe(true));
+
+  expect(screen.queryByText('Corner Udon')).toBeNull();
+});
