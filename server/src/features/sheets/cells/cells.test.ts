@@ -57,6 +57,14 @@ describe('dates', () => {
     expect(() => parsePastDate(cell, TODAY)).toThrow(cause);
   });
 
+  test.each([
+    '2026-12-03 00:00:00Z',
+    '2026-12-03T09:00+09:00',
+    '2026-12-02T19:00:00-0500',
+  ])('%s is one instant', cell => {
+    expect(parsePastTimestamp(cell, TODAY)).toBe('2026-12-03T00:00:00Z');
+  });
+
   test('a time with no zone is Japan time', () => {
     expect(parsePastTimestamp('2026/12/3 9:30', TODAY)).toBe(
       '2026-12-03T00:30:00.000Z',

@@ -6,7 +6,6 @@ import {
   type PlainDate,
   type Timestamp,
 } from '@cheap-eats/domain';
-import { z } from 'zod';
 import { updatedOn } from '../menus.ts';
 import { quote, refuse } from '../problems.ts';
 import { MONTH, monthDay, monthNumber } from './months.ts';
@@ -21,7 +20,8 @@ const YEAR_BEFORE_ERA: Record<string, number> = {
   平: 1988,
 };
 
-const INSTANT = z.regexes.datetime({ offset: true });
+const INSTANT =
+  /^\d{4}-\d\d-\d\d[T ](?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-][01]\d:?[0-5]\d)$/;
 const TIME_OF_DAY = /[T ]\s*([01]?\d|2[0-3]):([0-5]\d)(?::\d\d(?:\.\d+)?)?$/;
 const WEEKDAY = /\s*(?:\([日月火水木金土]\)|\(?[日月火水木金土]曜日?\)?)$/;
 const MONTH_AND_DAY =
@@ -46,10 +46,12 @@ export function parsePastDate(typed: string, today: PlainDate): PlainDate {
 /** A time with no zone is Japan time. */
 export function parsePastTimestamp(typed: string, today: PlainDate): Timestamp {
   const date = parsePastDate(typed, today);
-  if (INSTANT.test(typed)) {
-    return typed.endsWith('Z') ? typed : new Date(typed).toISOString();
+  const text = usualWidth(typed);
+  if (INSTANT.test(text)) {
+    const instant = new Date(text).toISOString();
+    return text.includes('.') ? instant : instant.replace('.000', '');
   }
-  const [, hour = '0', minute = '00'] = TIME_OF_DAY.exec(typed) ?? [];
+  const [, hour = '0', minute = '00'] = TIME_OF_DAY.exec(text) ?? [];
   const time = `${hour.padStart(2, '0')}:${minute}`;
   return time === '00:00'
     ? updatedOn(date)
@@ -57,7 +59,9 @@ export function parsePastTimestamp(typed: string, today: PlainDate): Timestamp {
 }
 
 function readDate(text: string): string {
-  if (INSTANT.test(text)) return japanDate(Date.parse(text));
+  if (INSTANT.test(text) && isPlainDate(text.slice(0, 10))) {
+    return japanDate(Date.parse(text));
+  }
   if (/^\d{5}$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Number(text));
 
   const bare = text.replace(TIME_OF_DAY, '').replace(WEEKDAY, '');

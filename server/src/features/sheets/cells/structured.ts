@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { refuse } from '../problems.ts';
 import { isMonthDay } from './months.ts';
 
-const weekday = z.literal(WEEKDAYS, 'must be from 0 (Sunday) to 6');
+const weekday = z.preprocess(
+  day => WEEKDAYS.find(each => String(each) === day) ?? day,
+  z.literal(WEEKDAYS, 'must be from 0 (Sunday) to 6'),
+);
 const shift = z.enum(['open', 'nextDay', 'nextWorkday']);
 const clockTime = z.iso.time({
   precision: -1,

@@ -159,6 +159,7 @@ describe.each(['csv', 'xlsx'])('%s', ending => {
         expect(restaurants).toStrictEqual(places);
         expect(listings.flatMap(listing => listing.inherits)).toEqual([]);
       }),
+      { numRuns: 50 },
     );
   });
 

@@ -114,6 +114,7 @@ test.each([
   ['月～金 11:00～22:00 土', '"土" has no hours'],
   ['11:00～22:00 月曜', '"月曜" has no hours'],
   ['11:00～14:00 17:00～22:00（土日は通し営業）', 'has no hours'],
+  ['11:00～22:00 定休日：月\n火・水', '"火・水" has no hours'],
   ['9-5', 'is unclear'],
   ['Mon-Fri 9:00-5:00', 'is unclear'],
   ['17時～10時', 'is unclear'],

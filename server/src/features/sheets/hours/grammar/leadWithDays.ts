@@ -103,11 +103,10 @@ function startOfReach(
     isBracketed || isGoverned
       ? before.findLastIndex(isSpan)
       : before.findIndex(isSpan);
-  if (
-    span < 0 ||
-    (isGoverned && !days.limits) ||
-    before.slice(span).some(isDays)
-  ) {
+  const isCutOff = before
+    .slice(span)
+    .some(({ kind }) => kind === 'days' || kind === 'closed');
+  if (span < 0 || (isGoverned && !days.limits) || isCutOff) {
     refuse(`${quote(days.text)} has no hours`);
   }
   return before[span - 1]?.kind === 'meal' ? span - 1 : span;
