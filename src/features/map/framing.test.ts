@@ -30,7 +30,7 @@ it.each([
       { lat: north, lng: east },
     ].every(corner => boxHolds(clearBox(camera, frame, padding), corner));
 
-  expect(holdsBox(-40)).toBe(true);
+  expect(holdsBox(-30)).toBe(true);
   expect(holdsBox(-70)).toBe(false);
 });
 
@@ -44,7 +44,7 @@ it('gives a usable camera for one point, and when cards cover the whole map', ()
 });
 
 it.each([
-  ['just clear of the card', frame, 346],
+  ['clear of the card and the button', frame, 310],
   ['into the middle of a narrow gap', { ...frame, top: 350 }, 370],
 ])('pans a covered place %s', (_, covered, expectedY) => {
   const camera = { center: { lat: 35.68, lng: 139.76 }, zoom: 15 };

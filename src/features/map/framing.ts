@@ -9,10 +9,22 @@ export interface Frame {
   bottom: number;
 }
 
-/** Keeps a whole pill, and some air, between a place and the edge. */
-const MARGIN = { x: 60, y: 44 };
+/** Room for a whole pill at each edge, and at the foot for the locate button too. */
+const MARGIN = { side: 56, top: 36, bottom: 80 };
+const LEAST_ROOM = 44;
 
 const clearHeight = ({ height, top, bottom }: Frame) => height - top - bottom;
+
+/** On a small phone the margins shrink to share what the cards leave. */
+function withMargins(frame: Frame): Frame {
+  const half = clearHeight(frame) / 2;
+  return {
+    width: frame.width - 2 * MARGIN.side,
+    height: frame.height,
+    top: frame.top + Math.min(MARGIN.top, half),
+    bottom: frame.bottom + Math.min(MARGIN.bottom, half),
+  };
+}
 
 /** Degrees to a point. Over one screen the projection is as good as even. */
 function scaleOf({ center, zoom }: Camera): LatLng {
@@ -60,8 +72,7 @@ export function cameraRevealing(
   camera: Camera,
   frame: Frame,
 ): Camera {
-  const margin = Math.min(MARGIN.y, clearHeight(frame) / 2);
-  const [west, south, east, north] = clearBox(camera, frame, -margin);
+  const [west, south, east, north] = clearBox(camera, withMargins(frame));
   const beyond = (value: number, low: number, high: number) =>
     value - Math.max(low, Math.min(high, value));
   const lat = camera.center.lat + beyond(place.lat, south, north);
@@ -76,14 +87,15 @@ export function cameraFitting(
 ): Camera {
   const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const scale = scaleOf({ center, zoom: 0 });
-  const width = Math.max(frame.width - 2 * MARGIN.x, MARGIN.x);
-  const height = Math.max(clearHeight(frame) - 2 * MARGIN.y, MARGIN.y);
+  const room = withMargins(frame);
+  const width = Math.max(room.width, LEAST_ROOM);
+  const height = Math.max(clearHeight(room), LEAST_ROOM);
   const zoom = Math.min(
     Math.log2((width * scale.lng) / (east - west)),
     Math.log2((height * scale.lat) / (north - south)),
     zooms.max,
   );
-  return cameraOn(center, Math.max(zoom, zooms.min), frame);
+  return cameraOn(center, Math.max(zoom, zooms.min), room);
 }
 
 export function isSameView(a: Camera, b: Camera) {

@@ -63,22 +63,22 @@ export function mapOf(page: Page) {
       window
         .previewMap!.queryRenderedFeatures()
         .filter(feature => feature.layer.id.endsWith('-pills'))
-        .map(({ properties: pin, geometry }) => {
+        .map(({ properties: facts, geometry }) => {
           const [lng = 0, lat = 0] = (geometry as GeoJSON.Point).coordinates;
           return {
             lat,
             lng,
-            placeId: pin.placeId,
-            priceYen: pin.priceYen,
-            label: pin.price + pin.mark + pin.others,
-            isGroup: pin.others !== '',
-            isSelected: pin.kind === 'selected',
+            placeId: facts.placeId,
+            priceYen: facts.priceYen,
+            label: facts.price + facts.mark + facts.others,
+            isGroup: facts.others !== '',
+            isSelected: facts.kind === 'selected',
           };
         }),
     );
     const points = await pointsOf(drawn);
-    return drawn.map((pin, at) => ({
-      ...pin,
+    return drawn.map((each, at) => ({
+      ...each,
       isUncovered: points[at]!.isUncovered,
     }));
   }
@@ -126,7 +126,9 @@ export function mapOf(page: Page) {
     async panTo(center: LatLng, zoom?: number) {
       const view = { center, zoom: zoom ?? (await camera()).zoom };
       await settled();
-      await page.evaluate(to => void window.previewMap!.jumpTo(to), view);
+      await page.evaluate(to => {
+        window.previewMap!.jumpTo(to);
+      }, view);
     },
     labels: async () => (await pins()).map(({ label }) => label).sort(),
     expectCenter: (place: LatLng) =>

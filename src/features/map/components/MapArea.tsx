@@ -96,11 +96,10 @@ const styles = StyleSheet.create({
   },
   foot: {
     gap: spacing.xs,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.xs,
     pointerEvents: 'box-none',
   },
-  cardRoom: { pointerEvents: 'none' },
+  cardRoom: { marginBottom: spacing.sm, pointerEvents: 'none' },
 });
 
 export default MapArea;

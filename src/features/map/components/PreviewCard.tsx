@@ -1,7 +1,7 @@
 import type { FilterState, Restaurant } from '@cheap-eats/domain';
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme } from '@app/theme';
@@ -35,8 +35,13 @@ const PreviewCard = ({
   const close = useCallback(() => dispatch(selectionChanged(null)), [dispatch]);
   useBackButton(close);
 
-  const open = ({ cityId, id }: Restaurant) =>
-    navigation.navigate('Restaurant', { cityId, restaurantId: id });
+  // With a mouse, the end of a swipe also counts as a press.
+  const isSwipedAway = useRef(false);
+  function open({ cityId, id }: Restaurant) {
+    if (!isSwipedAway.current) {
+      navigation.navigate('Restaurant', { cityId, restaurantId: id });
+    }
+  }
 
   const renderItem = ({ item, index }: { item: Restaurant; index: number }) => (
     <View style={index > 0 && [styles.divided, { borderColor: colors.line }]}>
@@ -68,6 +73,7 @@ const PreviewCard = ({
       handleComponent={null}
       backgroundComponent={null}
       style={[styles.card, surface]}
+      onAnimate={(_, toIndex) => (isSwipedAway.current = toIndex < 0)}
       onClose={close}
     >
       <BottomSheetFlatList

@@ -61,7 +61,7 @@ const WelcomeCard = ({ maxHeight }: WelcomeCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { marginBottom: spacing.sm, padding: 0 },
   content: { gap: spacing.sm, padding: spacing.md + spacing.hair },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   wrapping: { flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

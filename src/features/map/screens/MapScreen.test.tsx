@@ -8,17 +8,26 @@ const udon = makeRestaurant({ id: 'udon', nameEn: 'Corner Udon' });
 const nearby = { lat: udon.lat + 0.004, lng: udon.lng };
 const curry = makeRestaurant({ id: 'curry', nameEn: 'Moat Curry', ...nearby });
 
-async function openMap(options = {}) {
-  const services = createFakeServices({
-    restaurants: [udon, curry],
-    ...options,
-  });
+const newPhone = position =>
+  createFakeServices({ restaurants: [udon, curry], position });
+
+async function openMap(services = newPhone('denied')) {
   const MapView = jest.fn(() => null);
   await renderApp({ ...services, views: { ...services.views, MapView } });
   await screen.findByText(/2 meals match/);
   return { ...services, map: () => MapView.mock.lastCall[0] };
 }
 
+/** A second launch in Tokyo, while the phone is still looking for a position. */
+async function reopenMap() {
+  const services = newPhone(nearby);
+  await openMap(services);
+  screen.unmount();
+  services.location.report(null);
+  return openMap(services);
+}
+
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 it('says that a build with no token has no map, and leads to the list', async () => {
@@ -31,7 +40,7 @@ it('says that a build with no token has no map, and leads to the list', async ()
 });
 
 it('goes to a late first position if the map has only fallen idle', async () => {
-  const { map, location } = await openMap({ position: null });
+  const { map, location } = await reopenMap();
   const { target, shapes } = map();
 
   act(() => map().onCameraIdle({ ...target, zoom: target.zoom + 1e-9 }));
@@ -42,7 +51,7 @@ it('goes to a late first position if the map has only fallen idle', async () => 
 });
 
 it('stays where the user has panned when the first position arrives', async () => {
-  const { map, location } = await openMap({ position: null });
+  const { map, location } = await reopenMap();
   const { target } = map();
 
   act(() =>
