@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CheapEatsMap</string>
+    <string name="app_name" translatable="false">Cheap Eats Map</string>
 </resources>
