@@ -36,12 +36,15 @@ export class CityShelf {
 
   /** Loads the wanted edition, unless it is here or on its way. A failure replaces no data. */
   async refresh(cityId: string) {
-    const wanted = selectWantedEdition(this.store.getState(), cityId);
+    const wanted = this.wanted(cityId);
     const loaded = this.loaded(cityId);
     if (loaded && isUpToDate(loaded, wanted)) {
       return;
     }
-    if (shallowEqual(this.loading.get(cityId), wanted)) {
+    const coming = this.loading.get(cityId);
+    // The API always answers with its latest, so a second download would add nothing.
+    const isDownloading = coming?.isOnPhone === false && !wanted.isOnPhone;
+    if (isDownloading || shallowEqual(coming, wanted)) {
       return;
     }
     this.loading.set(cityId, wanted);
@@ -50,6 +53,9 @@ export class CityShelf {
       this.loading.delete(cityId);
       const isLoaded = typeof outcome === 'object';
       this.put(cityId, isLoaded ? outcome : (this.loaded(cityId) ?? outcome));
+      if (!shallowEqual(this.wanted(cityId), wanted)) {
+        this.refresh(cityId);
+      }
     }
   }
 
@@ -57,6 +63,10 @@ export class CityShelf {
   retry(cityId: string) {
     this.put(cityId, this.loaded(cityId));
     this.refresh(cityId);
+  }
+
+  private wanted(cityId: string) {
+    return selectWantedEdition(this.store.getState(), cityId);
   }
 
   private loaded(cityId: string) {

@@ -172,3 +172,30 @@ test('useCityIndexes opens the cities on the phone and asks the network for none
   expect([...result.current.keys()]).toEqual(['naha']);
   expect(cityRequests()).toEqual([]);
 });
+
+describe('when the city list changes during a download', () => {
+  async function showAcrossPublish(answerWith) {
+    const fetchColumns = api.fetchCityColumns;
+    const before = await fetchColumns('tokyo');
+    let finish;
+    const fetching = jest
+      .spyOn(api, 'fetchCityColumns')
+      .mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
+    const { result } = await show(useCityData, 'tokyo');
+    await act(() => phone.publish('tokyo', 520));
+    finish(answerWith === 'old' ? before : await fetchColumns('tokyo'));
+    await act(settle);
+    return { price: priceIn(result), downloads: fetching.mock.calls.length };
+  }
+
+  test('the city is not downloaded twice', async () => {
+    expect(await showAcrossPublish('new')).toEqual({
+      price: 520,
+      downloads: 1,
+    });
+  });
+
+  test('an answer that turns out old is replaced', async () => {
+    expect((await showAcrossPublish('old')).price).toBe(520);
+  });
+});
