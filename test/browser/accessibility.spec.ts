@@ -1,0 +1,69 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { button } from './support/browse.ts';
+import { expect, test } from './support/index.ts';
+import { tour, TOUR_POSITION } from './tour/tour.ts';
+
+const CONTROLS =
+  '[role=button], [role=radio], [role=checkbox], [role=tab], [role=link], input';
+
+async function seriousFaults(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+}
+
+const smallTargets = page =>
+  page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll(controls =>
+      controls
+        .filter(
+          control => Math.min(control.offsetWidth, control.offsetHeight) < 44,
+        )
+        .map(control => control.ariaLabel ?? control.textContent),
+    );
+
+for (const [language, colorScheme, width] of [
+  ['en', 'light', 320],
+  ['ja', 'dark', 430],
+] as const) {
+  test(`every screen passes axe and has 44-point targets: ${language}, ${colorScheme}, ${width} wide`, async ({
+    openPhone,
+    backend,
+  }) => {
+    test.slow();
+    const viewport = { width, height: 800 };
+    const phone = await openPhone({
+      position: TOUR_POSITION,
+      language,
+      colorScheme,
+      viewport,
+    });
+    for await (const screen of tour(phone, backend, language)) {
+      expect.soft(await seriousFaults(phone.page), screen).toEqual([]);
+      expect.soft(await smallTargets(phone.page), screen).toEqual([]);
+    }
+  });
+}
+
+test('a keyboard enters the sheet, changes the budget, and leaves it', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone();
+  const sheet = page.getByRole('dialog', { name: 'Filters' });
+  await button(page, 'Filters').press('Enter');
+  await expect(sheet.locator(':focus')).toBeAttached();
+  await button(page, '¥800').press('Enter');
+  await expect(sheet.getByRole('slider')).toHaveAttribute(
+    'aria-valuetext',
+    'Up to 800 yen',
+  );
+
+  await page.keyboard.press('Escape');
+  await expect(sheet).toBeHidden();
+  await expect(button(page, 'Filters')).toBeFocused();
+});
