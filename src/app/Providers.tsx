@@ -31,7 +31,7 @@ const Providers = ({ services, store, children }: ProvidersProps) => {
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 {children}
                 <FlashMessage
-                  position="top"
+                  position="bottom"
                   hideOnPress={false}
                   MessageComponent={Toast}
                 />

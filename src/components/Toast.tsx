@@ -1,52 +1,72 @@
 import { StyleSheet, View } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { floatingShadow, radius, spacing, useTheme } from '@app/theme';
+import {
+  floatingShadow,
+  radius,
+  spacing,
+  ThemeContext,
+  themes,
+  useTheme,
+} from '@app/theme';
 import type { Notice } from '@utils/notify';
 import Text from './Text';
 import TextButton from './TextButton';
+
+const ABOVE_TAB_BAR = 76;
 
 interface ToastProps {
   message: Notice;
 }
 
+/** Drawn in the opposite theme, so that it stands out from any screen. */
 const Toast = ({ message: { message, action } }: ToastProps) => {
-  const { colors } = useTheme();
+  const opposite = useTheme().scheme === 'dark' ? themes.light : themes.dark;
   const insets = useSafeAreaInsets();
   const surface = {
-    marginTop: insets.top + spacing.sm,
-    backgroundColor: colors.card,
-    borderColor: colors.line,
+    marginBottom: insets.bottom + ABOVE_TAB_BAR,
+    backgroundColor: opposite.colors.card,
   };
   return (
-    <View role="alert" style={[styles.toast, floatingShadow, surface]}>
-      <Text variant="label" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <TextButton
-          label={action.label}
-          onPress={() => {
-            hideMessage();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
+    <ThemeContext value={opposite}>
+      <View
+        role="alert"
+        style={[
+          styles.toast,
+          !action && styles.untouchable,
+          floatingShadow,
+          surface,
+        ]}
+      >
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              hideMessage();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </ThemeContext>
   );
 };
 
 const styles = StyleSheet.create({
   toast: {
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    borderWidth: 1,
+    gap: spacing.lg,
+    maxWidth: '92%',
+    paddingHorizontal: spacing.lg + spacing.xs,
     borderRadius: radius.card,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  untouchable: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
 });
 
 export default Toast;

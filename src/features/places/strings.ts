@@ -26,7 +26,7 @@ const en = {
   walk: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
-    short: '≈ {{duration}}',
+    short: '~{{duration}} walk',
     long: 'about {{duration}} on foot',
   },
   open: {

@@ -1,4 +1,4 @@
-import type { Language } from '@cheap-eats/domain';
+import { haversineMeters, type Language } from '@cheap-eats/domain';
 import { freshEmail } from '../../support/apiClient.ts';
 import type { Backend } from '../support/backend.ts';
 import { button, openTab, placeRows, radio, shown } from '../support/browse.ts';
@@ -22,12 +22,19 @@ export async function* tour(
   const fields = page.getByRole('textbox');
 
   await map.expectStreets();
-  await map.pin();
   yield 'welcome';
   await tap(words.map.welcome.dismiss);
   await tap(words.dismiss);
   await map.panTo(TOUR_POSITION, 16);
-  await map.tapPin(pin => !pin.isGroup);
+  await map.pin();
+  const [nearest] = (await map.pins())
+    .filter(pin => !pin.isGroup)
+    .sort(
+      (a, b) =>
+        haversineMeters(TOUR_POSITION, a) - haversineMeters(TOUR_POSITION, b),
+    );
+  await map.panTo(nearest!);
+  await map.tapPin(nearest!.placeId);
   await placeRows(page).waitFor();
   yield 'map';
 
@@ -118,7 +125,7 @@ export async function* tour(
   await openTab(page, words.tabs.List);
   await tap(words.browse.changeCity);
   yield 'city-picker';
-  await tap('.*Tokyo.*');
+  await tap('.*Osaka.*');
   await shown(page, words.browse.downloadHint).waitFor();
   yield 'map-offline';
   await openTab(page, words.tabs.List);

@@ -4,7 +4,7 @@ import type { Db } from '../../database/tables.ts';
 import { latestVersions, type CityVersion } from './cityVersions.ts';
 
 const SAMPLE_NOTICE: Bilingual = {
-  en: 'Sample data: these places and prices are invented.',
+  en: 'Sample data: invented places and prices.',
   ja: 'サンプルデータです。お店も価格も架空のものです。',
 };
 
