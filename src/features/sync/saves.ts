@@ -1,5 +1,9 @@
-import { summarizePlace, type PlaceSummary } from '@cheap-eats/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import {
+  summarizePlace,
+  type PlaceSummary,
+  type SavedPlace,
+} from '@cheap-eats/domain';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '@app/store';
 import { selectAccountUser, selectIsSignedIn } from '@features/account';
 import { byRestaurant, isSave, toSaveChange } from './copy/savedCopySlice';
@@ -19,6 +23,13 @@ export function selectServerChange(state: RootState, restaurantId: string) {
   return entry && toSaveChange(entry);
 }
 
+type Saves = Map<string, SavedPlace>;
+
+// A settled removal changes nothing that shows, so the list need not be sorted again.
+const areSameSaves = (a: Saves, b: Saves) =>
+  a.size === b.size &&
+  Array.from(a.values()).every(save => b.get(save.restaurantId) === save);
+
 /** By restaurant id: the account's saves, then its waiting changes and the anonymous saves. */
 export const selectSaves = createSelector(
   [selectEntries, selectChanges, selectAccountUser],
@@ -36,6 +47,10 @@ export const selectSaves = createSelector(
       }
     }
     return saves;
+  },
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: areSameSaves },
   },
 );
 
