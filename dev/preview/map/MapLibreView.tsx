@@ -1,5 +1,5 @@
 import type { MapViewProps } from '@services/mapView';
-import type { Map as MapLibre } from 'maplibre-gl';
+import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createMap } from './createMap.ts';
 import { listen } from './listen.ts';
@@ -39,10 +39,14 @@ const MapLibreView = (props: MapViewProps) => {
   }, [map, target]);
 
   useEffect(() => {
-    map?.setStyle(wholeStyle({ mapStyle, tiles, shapes }), {
-      validate: false,
-    });
-  }, [map, mapStyle, tiles, shapes]);
+    const style = wholeStyle({ ...latestProps(), mapStyle, tiles });
+    map?.setStyle(style, { validate: false });
+  }, [map, mapStyle, tiles]);
+
+  // Through the style, new pins would first cost a repaint of the old ones.
+  useEffect(() => {
+    map?.getSource<GeoJSONSource>('shapes')?.setData(shapes);
+  }, [map, shapes]);
 
   return <div ref={container} style={fill} />;
 };

@@ -163,6 +163,17 @@ it('sends each camera target once, after loading and a tick after focus', async 
   expect(movesSent().slice(1)).toEqual([[[135, 34], 'Ease', 450]]);
 });
 
+it('moves once the style has loaded, and again once the map has', async () => {
+  await mount();
+  await mapEvent('DidFinishLoadingStyle');
+  await nextTick();
+  expect(movesSent()).toHaveLength(1);
+
+  await mapEvent('DidFinishLoadingMap');
+  await nextTick();
+  expect(movesSent()).toHaveLength(2);
+});
+
 it('reports where the map rests, but not while a move is waiting', async () => {
   const { onCameraIdle } = await mount();
   await mapEvent('MapIdle', { properties: { center: [139, 0], zoom: 14 } });

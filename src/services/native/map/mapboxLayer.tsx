@@ -1,12 +1,15 @@
 import { CircleLayer, FillLayer, LineLayer, SymbolLayer } from '@rnmapbox/maps';
-import type { ComponentProps, ComponentType } from 'react';
+import type { ComponentProps, JSXElementConstructor } from 'react';
 import type { MapLayer } from '../../mapView';
 
 type LayerProps = Omit<ComponentProps<typeof FillLayer>, 'style'> & {
   style: object;
 };
 
-const components: Record<MapLayer['type'], ComponentType<LayerProps>> = {
+const components: Record<
+  MapLayer['type'],
+  JSXElementConstructor<LayerProps>
+> = {
   circle: CircleLayer,
   fill: FillLayer,
   line: LineLayer,

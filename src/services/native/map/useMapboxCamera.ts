@@ -17,11 +17,11 @@ const stopFor = ({ center, zoom, durationMs }: CameraTarget): CameraStop => ({
 export function useMapboxCamera(target: CameraTarget, focused: boolean) {
   const ref = useRef<Camera>(null);
   const sentTarget = useRef<CameraTarget>(null);
-  const [isLoaded, setLoaded] = useState(false);
+  const [loadCount, setLoadCount] = useState(0);
   const [defaultSettings] = useState(stopFor({ ...target, durationMs: 0 }));
 
   useEffect(() => {
-    if (!isLoaded || !focused || sentTarget.current === target) {
+    if (loadCount === 0 || !focused || sentTarget.current === target) {
       return;
     }
     const timer = setTimeout(() => {
@@ -29,12 +29,16 @@ export function useMapboxCamera(target: CameraTarget, focused: boolean) {
       ref.current?.setCamera(stopFor(target));
     }, 0);
     return () => clearTimeout(timer);
-  }, [isLoaded, focused, target]);
+  }, [loadCount, focused, target]);
 
   return {
     ref,
     defaultSettings,
-    onLoaded: () => setLoaded(true),
+    /** For the style's load, which always comes, and again for the whole map's. */
+    onLoaded() {
+      sentTarget.current = null;
+      setLoadCount(count => count + 1);
+    },
     isMoveWaiting: () => sentTarget.current !== target,
   };
 }
