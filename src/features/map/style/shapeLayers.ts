@@ -70,9 +70,12 @@ export function shapeLayers({ scheme, colors }: Theme): MapLayer[] {
     type: 'circle',
     filter: isKind(kind),
     paint: {
-      'circle-radius': 22,
+      'circle-radius': 30,
       'circle-color': color,
-      'circle-opacity': 0.18,
+      'circle-opacity': 0.16,
+      'circle-stroke-width': 1,
+      'circle-stroke-color': color,
+      'circle-stroke-opacity': 0.35,
     },
   });
 
@@ -90,6 +93,8 @@ export function shapeLayers({ scheme, colors }: Theme): MapLayer[] {
         'line-dasharray': [0.01, 1.9],
       },
     },
+    // Under the pills, so as to hide no price. The halo is taller than a pill.
+    dots('user-dot', isKind('user'), USER_BLUE),
     // Hidden by the pills. Should glyphs or images fail, these still show and take taps.
     dots('pin-dots', isKind('pin', 'selected'), priceColor),
     pills('pin', {
@@ -99,7 +104,6 @@ export function shapeLayers({ scheme, colors }: Theme): MapLayer[] {
       mark: colors.warning,
       others: colors.quietText,
     }),
-    dots('user-dot', isKind('user'), USER_BLUE),
     dots('origin-dot', isKind('origin'), colors.primaryFill),
     pills('selected', {
       image: 'selected',
