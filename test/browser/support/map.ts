@@ -1,5 +1,5 @@
 import { haversineMeters, type LatLng } from '@cheap-eats/domain';
-import { expect, type Page } from '@playwright/test';
+import { expect as baseExpect, type Page } from '@playwright/test';
 
 export interface DrawnPin extends LatLng {
   placeId: string;
@@ -13,6 +13,9 @@ export interface DrawnPin extends LatLng {
 }
 
 const LONG_PRESS_MS = 900;
+
+// Benchmarks use this outside the test runner, where a poll would give up after 5 s.
+const expect = baseExpect.configure({ timeout: 30_000 });
 
 /** Reads and touches the map, which is a canvas and so has no roles to query. */
 export function mapOf(page: Page) {
