@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useTheme } from '@app/theme';
 import Card from './Card';
 import FieldError from './FieldError';
@@ -30,6 +31,7 @@ const ConfirmDialog = ({
 }: ConfirmDialogProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const paddingVertical = useSafeAreaInsets().top + spacing.lg;
   return (
     <Modal
       transparent
@@ -40,7 +42,7 @@ const ConfirmDialog = ({
     >
       <ScrollView
         style={{ backgroundColor: colors.scrim }}
-        contentContainerStyle={styles.backdrop}
+        contentContainerStyle={[styles.backdrop, { paddingVertical }]}
       >
         <Card style={styles.dialog}>
           <Text role="heading" variant="heading">

@@ -8,7 +8,11 @@ import {
 /** Keeps a form's fields above the keyboard. Edge-to-edge Android does not resize for it. */
 const FormScroll = (props: ScrollViewProps) => (
   <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-    <ScrollView keyboardShouldPersistTaps="handled" {...props} />
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      {...props}
+    />
   </KeyboardAvoidingView>
 );
 

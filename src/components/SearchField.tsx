@@ -2,14 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import {
-  fontFor,
-  radius,
-  spacing,
-  TOUCH_TARGET,
-  typography,
-  useTheme,
-} from '@app/theme';
+import { inputText, radius, spacing, TOUCH_TARGET, useTheme } from '@app/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -27,7 +20,6 @@ const SearchField = ({
 }: SearchFieldProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const fontFamily = fontFor(rest.value || placeholder, 'body');
   return (
     <View style={[styles.field, { backgroundColor: colors.card }]}>
       <Icon glyph={Search} color="quietText" size={18} />
@@ -40,7 +32,7 @@ const SearchField = ({
         placeholder={placeholder}
         placeholderTextColor={colors.quietText}
         selectionColor={colors.primary}
-        style={[styles.input, { fontFamily, color: colors.text }]}
+        style={[styles.input, { color: colors.text }]}
         {...rest}
       />
       {rest.value !== '' && (
@@ -67,7 +59,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: spacing.sm,
     paddingVertical: 0,
-    fontSize: typography.bodyStrong.fontSize,
+    ...inputText,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -6,6 +6,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@app/theme';
+import { usePagePadding } from '@hooks/usePagePadding';
 import IconButton from './IconButton';
 import SheetBackground from './SheetBackground';
 import SheetFooter, { SheetFooterContent } from './SheetFooter';
@@ -27,6 +28,7 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const pagePadding = usePagePadding();
   return (
     <Modal
       transparent
@@ -53,11 +55,14 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
             topInset={insets.top + spacing.lg}
             handleComponent={null}
             backgroundComponent={SheetBackground}
-            footerComponent={SheetFooter}
+            footerComponent={footer ? SheetFooter : undefined}
             onClose={onClose}
           >
-            <BottomSheetScrollView enableFooterMarginAdjustment>
-              <View style={styles.content} onAccessibilityEscape={onClose}>
+            <BottomSheetScrollView enableFooterMarginAdjustment={!!footer}>
+              <View
+                style={[styles.content, !footer && pagePadding]}
+                onAccessibilityEscape={onClose}
+              >
                 <View style={styles.titleLine}>
                   <Text role="heading" variant="heading" style={styles.title}>
                     {title}

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, useContext } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -6,11 +6,13 @@ import {
 } from 'react-native';
 import {
   fontFor,
+  maxTextScale,
   typography,
   useTheme,
   type ColorRole,
   type TextVariant,
 } from '@app/theme';
+import { TextScaleLimit } from './TightSpace';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,9 +28,12 @@ const Text = ({
   ...rest
 }: TextProps) => {
   const { colors } = useTheme();
+  const scaleLimit =
+    useContext(TextScaleLimit) ?? maxTextScale(typography[variant].fontSize);
   const fontFamily = fontFor(Children.toArray(rest.children).join(''), variant);
   return (
     <NativeText
+      maxFontSizeMultiplier={scaleLimit}
       style={[
         styles.text,
         typography[variant],

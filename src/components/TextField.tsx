@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { fontFor, radius, spacing, typography, useTheme } from '@app/theme';
+import { inputText, radius, spacing, useTheme } from '@app/theme';
 import FieldError from './FieldError';
 import Text from './Text';
 
@@ -27,7 +27,6 @@ const TextField = ({ label, error, style, ...rest }: TextFieldProps) => {
           styles.input,
           rest.multiline && styles.multiline,
           {
-            fontFamily: fontFor(rest.value || (rest.placeholder ?? ''), 'body'),
             color: colors.text,
             backgroundColor: colors.card,
             borderColor: error ? colors.primary : colors.controlLine,
@@ -49,7 +48,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderRadius: radius.field,
-    fontSize: typography.bodyStrong.fontSize,
+    ...inputText,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Icon from '@components/Icon';
 import Text from '@components/Text';
+import TightSpace from '@components/TightSpace';
 import Touchable from '@components/Touchable';
 import { radius, spacing, useTheme } from '../theme';
 
@@ -36,7 +37,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, surface]}>
+    <TightSpace role="tablist" style={[styles.bar, surface]}>
       {tabs.map(({ name, icon }) => {
         const isOpen = state.routes[state.index]?.name === name;
         const color = isOpen ? 'primary' : 'quietText';
@@ -55,18 +56,13 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
             <View style={[styles.highlight, { backgroundColor }]}>
               <Icon glyph={icon} color={color} size={22} />
             </View>
-            <Text
-              centered
-              variant="tiny"
-              color={color}
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text centered variant="tiny" color={color}>
               {label}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </TightSpace>
   );
 };
 

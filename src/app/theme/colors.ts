@@ -4,7 +4,7 @@ const shared = {
   onPrimary: palette.white,
   translucentFill: 'rgba(255, 255, 255, 0.14)',
   translucentLine: 'rgba(255, 255, 255, 0.5)',
-  scrim: 'rgba(23, 17, 18, 0.6)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 const light = {

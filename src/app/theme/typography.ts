@@ -27,7 +27,17 @@ export const typography = {
   tiny: textStyle(fonts.strong, 11, 15),
 };
 
+/** One font for every script, since a change of font can interrupt a keyboard's conversion. */
+export const inputText = {
+  fontFamily: fonts.japanese,
+  fontSize: scaled(16),
+  includeFontPadding: false,
+};
+
 export type TextVariant = keyof typeof typography;
+
+/** Text may double. Headings, large already, grow less, as the system's own do. */
+export const maxTextScale = (fontSize: number) => (fontSize < 20 ? 2 : 1.5);
 
 const JAPANESE_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uf900-\uffef]/;
 

@@ -1,22 +1,19 @@
 import type { Page } from '@playwright/test';
 
-const SIZES = Array.from({ length: 50 }, (_, size) => size);
+const SIZES = Array.from({ length: 40 }, (_, size) => size);
 
-const scale = (scope: string, factor: number) =>
-  SIZES.flatMap(size =>
-    ['font-size', 'line-height'].map(
-      property =>
-        `${scope} [style*="${property}: ${size}px"] { ${property}: ${size * factor}px !important }`,
-    ),
+const scale = (scope: string, factorFor: (size: number) => number) =>
+  SIZES.map(
+    size =>
+      `${scope} [style*="font-size: ${size}px"] { font-size: ${size * factorFor(size)}px !important; line-height: 1.4 !important }`,
   );
 
-/** Text at 200%, as a phone's setting gives it. A browser has no such setting for pixel sizes. */
+/** A phone's 200% text setting, with the app's limits on it. A browser knows neither. */
 export const enlargeText = (page: Page) =>
   page.addStyleTag({
     content: [
-      ...scale('body', 2),
-      // These carry a `maxFontSizeMultiplier`, which the browser does not know.
-      ...scale('body [role=tab]', 1.2),
+      ...scale('body', size => (size < 20 ? 2 : 1.5)),
+      ...scale('body [data-testid=tight-space]', () => 1.2),
       'input, textarea { font-size: 32px !important }',
     ].join('\n'),
   });

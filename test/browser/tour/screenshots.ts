@@ -8,7 +8,7 @@ import { openPmtiles } from '../../../server/src/features/publishing/index.ts';
 import { enlargeText } from './largeText.ts';
 import { tour, TOUR_POSITION } from './tour.ts';
 
-const ANIMATION_MS = 700;
+const ANIMATION_MS = 900;
 
 const { values: flags } = parseArgs({
   options: {
@@ -39,11 +39,14 @@ await withPhone(
     position: TOUR_POSITION,
     now: `${japanDate(Date.now())}T12:10+09:00`,
     system: 'ios',
+    start: false,
     language,
     colorScheme: flags.dark ? 'dark' : 'light',
     viewport: { width: Number(flags.width), height: Number(flags.height) },
   },
   async (phone, backend) => {
+    await phone.page.emulateMedia({ reducedMotion: 'reduce' });
+    await phone.restart();
     if (flags['large-text']) {
       await enlargeText(phone.page);
     }

@@ -5,7 +5,7 @@ import { latestVersions, type CityVersion } from './cityVersions.ts';
 
 const SAMPLE_NOTICE: Bilingual = {
   en: 'Sample data: invented places and prices.',
-  ja: 'サンプルデータです。お店も価格も架空のものです。',
+  ja: 'サンプルデータ：お店も価格も架空です。',
 };
 
 /** A city as the catalogue holds it now, beside its latest version. */

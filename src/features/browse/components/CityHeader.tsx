@@ -10,6 +10,7 @@ import Icon from '@components/Icon';
 import IconButton from '@components/IconButton';
 import SearchField from '@components/SearchField';
 import Text from '@components/Text';
+import TightSpace from '@components/TightSpace';
 import Touchable from '@components/Touchable';
 import { selectCurrentCity } from '@features/cities';
 import { useNames } from '@features/preferences';
@@ -29,7 +30,7 @@ const CityHeader = () => {
   return (
     <HeaderSurface>
       <View style={styles.line}>
-        <View style={styles.summary}>
+        <TightSpace style={styles.summary}>
           <Touchable
             aria-label={t('changeCity', { city: names.primary })}
             onPress={() => navigate('CityPicker')}
@@ -42,7 +43,7 @@ const CityHeader = () => {
             <Icon glyph={ChevronDown} color="onPrimary" />
           </Touchable>
           <MatchCount />
-        </View>
+        </TightSpace>
         <IconButton
           icon={isSearching ? X : Search}
           label={t(isSearching ? 'search.close' : 'search.open')}

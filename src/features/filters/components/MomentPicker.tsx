@@ -8,6 +8,7 @@ import { spacing } from '@app/theme';
 import Chip from '@components/Chip';
 import IconButton from '@components/IconButton';
 import Text from '@components/Text';
+import TightSpace from '@components/TightSpace';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useDayName } from '../hooks/useDayName';
 import { daysOnOffer, shifted, STEP_MINUTES, type Moment } from '../moments';
@@ -58,14 +59,14 @@ const MomentPicker = ({ moment, now, onChange }: MomentPickerProps) => {
       <View style={styles.line}>
         {stepButton('hourEarlier')}
         {stepButton('minutesEarlier')}
-        <View style={styles.time}>
-          <Text centered variant="title" maxFontSizeMultiplier={1.1}>
+        <TightSpace style={styles.time}>
+          <Text centered variant="title">
             {moment.time}
           </Text>
           <Text centered variant="tiny" color="quietText">
             {t('japanTime')}
           </Text>
-        </View>
+        </TightSpace>
         {stepButton('minutesLater')}
         {stepButton('hourLater')}
       </View>
@@ -76,7 +77,7 @@ const MomentPicker = ({ moment, now, onChange }: MomentPickerProps) => {
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm, marginTop: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  time: { flex: 1 },
+  time: { flex: 1, marginHorizontal: -spacing.sm },
 });
 
 export default MomentPicker;

@@ -1,5 +1,5 @@
 import { useState, type ComponentType } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, spacing } from '@app/theme';
 import { BrowseNotices, FilterChips, useMatches } from '@features/browse';
 import type { MapViewProps } from '@services/mapView';
@@ -54,9 +54,9 @@ const MapArea = ({ MapView }: MapAreaProps) => {
       <ChipFade />
       <View style={styles.head} onLayout={head.onLayout}>
         <FilterChips floating />
-        <View style={styles.notices}>
+        <ScrollView bounces={false} contentContainerStyle={styles.notices}>
           <BrowseNotices onMap />
-        </View>
+        </ScrollView>
       </View>
       <View style={styles.dock}>
         {!preview && <MapOffer matches={matches} pins={pins} frame={frame} />}
@@ -85,13 +85,16 @@ const MapArea = ({ MapView }: MapAreaProps) => {
 const styles = StyleSheet.create({
   // The map shows behind the header's rounded corners.
   area: { flex: 1, marginTop: -radius.sheet, overflow: 'hidden' },
-  head: { paddingTop: radius.sheet + spacing.xs, pointerEvents: 'box-none' },
-  notices: { paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  // With large text the notices give way, and scroll, rather than lie under the dock.
+  head: {
+    flexShrink: 1,
+    paddingTop: radius.sheet + spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  notices: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   dock: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: 0,
+    marginTop: 'auto',
+    marginHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
   foot: {

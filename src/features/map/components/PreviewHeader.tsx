@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, useTheme } from '@app/theme';
+import { radius, spacing, TOUCH_TARGET, useTheme } from '@app/theme';
 import Text from '@components/Text';
 import Touchable from '@components/Touchable';
 import type { Preview } from '../hooks/usePreview';
@@ -43,12 +43,12 @@ const PreviewHeader = ({ preview, onClose }: PreviewHeaderProps) => {
 const styles = StyleSheet.create({
   handle: {
     alignSelf: 'center',
-    height: spacing.xl,
-    marginBottom: -spacing.md,
-    paddingHorizontal: spacing.lg,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    marginBottom: spacing.md - TOUCH_TARGET,
     paddingTop: spacing.sm,
   },
-  grip: { width: 40, height: 4, borderRadius: radius.pill },
+  grip: { height: 4, borderRadius: radius.pill },
   title: { marginTop: spacing.sm, paddingHorizontal: spacing.lg },
 });
 

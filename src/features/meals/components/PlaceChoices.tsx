@@ -45,6 +45,7 @@ const PlaceChoices = ({ text }: PlaceChoicesProps) => {
   return (
     <FlashList
       data={rows}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...padding, paddingTop: 0 }}
       ListHeaderComponent={

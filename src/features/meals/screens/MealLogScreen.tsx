@@ -8,6 +8,7 @@ import PillButton from '@components/PillButton';
 import Screen from '@components/Screen';
 import ScreenHeader from '@components/ScreenHeader';
 import StateMessage from '@components/StateMessage';
+import TightSpace from '@components/TightSpace';
 import { selectAccountUser } from '@features/account';
 import { RefreshButton, selectMeals, SyncBanner } from '@features/sync';
 import { useAppSelector } from '@hooks/useStore';
@@ -49,9 +50,11 @@ const MealLogScreen = ({ navigation }: TabProps<'Meals'>) => {
   );
   return (
     <Screen>
-      <ScreenHeader title={t('title')} trailing={badgesButton}>
-        <StreakSummary trailing={<RefreshButton />} />
-      </ScreenHeader>
+      <TightSpace>
+        <ScreenHeader title={t('title')} trailing={badgesButton}>
+          <StreakSummary trailing={<RefreshButton />} />
+        </ScreenHeader>
+      </TightSpace>
       <SyncBanner style={styles.banner} />
       {hasMeals ? <MealList onAdd={addMeal} /> : <EmptyLog onAdd={addMeal} />}
     </Screen>

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   },
   facts: {
     flexGrow: 1,
-    flexBasis: '45%',
+    flexBasis: '52%',
     justifyContent: 'center',
     gap: spacing.hair,
     minHeight: TOUCH_TARGET,
