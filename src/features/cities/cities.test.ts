@@ -1,3 +1,5 @@
+import { foregroundChanged } from '@features/device';
+import { selectPosition } from '@features/location';
 import { createFakeServices } from '../../../test/app/fakeServices';
 import { launchApp } from '../../../test/app/launchApp';
 import { makeRestaurant } from '../../../test/support/restaurants';
@@ -55,6 +57,21 @@ it('offers the city of a later launch, without switching to it', () => {
 
   store.dispatch(cityOfferDeclined());
   expect(selectOfferedCity(store.getState())).toBeUndefined();
+});
+
+it('after hours in a pocket, forgets the old position and offers the new city', () => {
+  const services = createFakeServices({
+    position: { lat: 35.68, lng: 139.76 },
+  });
+  const { store } = launchApp(services);
+  store.dispatch(foregroundChanged(false));
+  services.clock.advance(3 * 3_600_000);
+  services.location.report('unavailable');
+  store.dispatch(foregroundChanged(true));
+  expect(selectPosition(store.getState())).toBeNull();
+
+  services.location.report(osaka);
+  expect(selectOfferedCity(store.getState()).id).toBe('osaka');
 });
 
 it('lists all 78 cities on a first launch with no connection', () => {

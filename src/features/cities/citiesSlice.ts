@@ -6,6 +6,7 @@ import {
 } from '@cheap-eats/domain';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { resumedAfterLongPause } from '@features/device';
 import { defineStorage } from '@utils/sliceStorage';
 
 interface CitiesState {
@@ -48,6 +49,10 @@ const citiesSlice = createSlice({
       state.listStatus = 'failed';
     },
   },
+  extraReducers: builder =>
+    builder.addCase(resumedAfterLongPause, state => {
+      state.isChoiceSettled = false;
+    }),
 });
 
 export const citiesReducer = citiesSlice.reducer;

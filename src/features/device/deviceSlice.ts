@@ -1,5 +1,9 @@
 import { japanDate, type Language } from '@cheap-eats/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { ConnectionState } from '@services/device';
 
 interface DeviceState {
@@ -53,6 +57,11 @@ const deviceSlice = createSlice({
     selectPhoneLanguage: state => state.language,
   },
 });
+
+/** Phones resume far more often than they launch, and the user may be somewhere else by now. */
+export const resumedAfterLongPause = createAction(
+  'device/resumedAfterLongPause',
+);
 
 export const deviceReducer = deviceSlice.reducer;
 export const {

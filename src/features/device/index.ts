@@ -3,6 +3,7 @@ export {
   clockTicked,
   deviceReducer,
   foregroundChanged,
+  resumedAfterLongPause,
   selectConnection,
   selectIsInForeground,
   selectIsOnline,

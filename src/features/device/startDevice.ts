@@ -7,10 +7,15 @@ import {
   connectionChanged,
   foregroundChanged,
   phoneLanguageRead,
+  resumedAfterLongPause,
+  selectIsInForeground,
 } from './deviceSlice';
 
-export function startDevice({ store, services }: Runtime) {
+const LONG_PAUSE_MS = 30 * millisecondsInMinute;
+
+export function startDevice({ store, services, watch }: Runtime) {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastSwitchAt = services.clock.now();
 
   function tick() {
     const now = services.clock.now();
@@ -27,6 +32,14 @@ export function startDevice({ store, services }: Runtime) {
     store.dispatch(phoneLanguageRead(services.phone.language()));
   }
 
+  function noticeLongPause(isBack: boolean) {
+    const now = services.clock.now();
+    if (isBack && now - lastSwitchAt > LONG_PAUSE_MS) {
+      store.dispatch(resumedAfterLongPause());
+    }
+    lastSwitchAt = now;
+  }
+
   catchUp();
   const appState = AppState.addEventListener('change', state => {
     // iOS is merely "inactive" under its own permission prompt.
@@ -41,6 +54,7 @@ export function startDevice({ store, services }: Runtime) {
     services.connection.watch(state =>
       store.dispatch(connectionChanged(state)),
     ),
+    watch(selectIsInForeground, noticeLongPause),
     () => appState.remove(),
     () => clearTimeout(timer),
   );

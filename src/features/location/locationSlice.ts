@@ -1,5 +1,6 @@
 import type { LatLng } from '@cheap-eats/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { resumedAfterLongPause } from '@features/device';
 import type { LocationFault } from '@services/device';
 
 /** In memory only. With neither a position nor a fault, the phone is still looking. */
@@ -35,6 +36,10 @@ const locationSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addCase(resumedAfterLongPause, state => {
+      state.position = null;
+    }),
   selectors: {
     selectPosition: state => state.position,
     selectLocationFault: state => state.fault,

@@ -48,6 +48,7 @@ const en = {
     },
   },
   missing: {
+    outdated: 'Update this city to see this place',
     delisted: 'No longer listed',
     delistedBody: 'This place has closed, or no longer has a meal for ¥1,000.',
   },
@@ -108,6 +109,7 @@ const ja: typeof en = {
     },
   },
   missing: {
+    outdated: 'このお店を見るには都市を更新してください',
     delisted: '掲載終了',
     delistedBody: '閉店したか、1,000円以下の食事がなくなりました。',
   },

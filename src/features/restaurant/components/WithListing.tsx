@@ -10,6 +10,8 @@ import ScreenHeader from '@components/ScreenHeader';
 import StateMessage from '@components/StateMessage';
 import { useLoadFailure } from '@features/browse';
 import { useCityData, type CityData } from '@features/catalog';
+import { selectSaves } from '@features/sync';
+import { useAppSelector } from '@hooks/useStore';
 
 export interface Listing {
   restaurant: Restaurant;
@@ -37,29 +39,39 @@ function findListing(data: CityData, id: string): Listing | undefined {
 /** Loads a place's city, and stands in for the content until the place is found. */
 const WithListing = ({ place, content: Content }: WithListingProps) => {
   const { t } = useTranslation(['restaurant', 'browse']);
-  const { goBack } = useNavigation();
+  const { goBack, navigate } = useNavigation();
   const data = useCityData(place.cityId);
   const failure = useLoadFailure(data);
   const listing = useMemo(
     () => findListing(data, place.restaurantId),
     [data, place.restaurantId],
   );
+  const save = useAppSelector(state =>
+    selectSaves(state).get(place.restaurantId),
+  );
 
   if (listing) {
     return <Content {...listing} />;
   }
-  const delisted = {
-    icon: MapPinOff,
-    title: t('missing.delisted'),
-    body: t('missing.delistedBody'),
-  };
+  // Another phone may have saved it from a newer version than this phone's download.
+  const isTooNew =
+    data.status === 'ready' && save && save.datasetVersion > data.index.version;
+  const absence = isTooNew
+    ? {
+        title: t('missing.outdated'),
+        action: {
+          label: t('browse:offlineCities'),
+          onPress: () => navigate('OfflineCities'),
+        },
+      }
+    : { title: t('missing.delisted'), body: t('missing.delistedBody') };
   return (
     <Screen>
       <ScreenHeader onBack={goBack} />
       {data.status === 'loading' ? (
         <Loading label={t('browse:loading')} />
       ) : (
-        <StateMessage {...(failure ?? delisted)} />
+        <StateMessage icon={MapPinOff} {...(failure ?? absence)} />
       )}
     </Screen>
   );
