@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createAccountApi } from '../api/accountApi';
 import { createCatalogApi } from '../api/catalogApi';
 import { createHttpClient } from '../api/httpClient';
@@ -13,6 +14,7 @@ import NativeGradient from './NativeGradient';
 import { createPhone } from './phone';
 import { nativeSecretStore } from './secretStore';
 import { createSocialSignIn } from './signIn';
+import NativeAppleButton from './signIn/NativeAppleButton';
 
 export function createNativeServices(): Services {
   const settings = readBuildSettings();
@@ -30,6 +32,7 @@ export function createNativeServices(): Services {
     socialSignIn: createSocialSignIn(settings),
     phone: createPhone(),
     views: {
+      AppleButton: Platform.select({ ios: NativeAppleButton }),
       Gradient: NativeGradient,
       MapView: createMapView(settings.mapboxToken),
     },
