@@ -1,4 +1,4 @@
-import type { CityIndex } from '@cheap-eats/domain';
+import type { City, CityIndex } from '@cheap-eats/domain';
 import type { RootState } from '@app/store';
 import { selectCity } from '@features/cities';
 import { selectIsOnline } from '@features/device';
@@ -14,12 +14,15 @@ export interface LoadedCity {
   pack?: InstalledPack;
 }
 
-/** The pack to read a city from. An outdated one that was merely cached gives way to the API. */
+/** An outdated pack that was merely cached. A download waits for Update instead. */
+export const isStale = (pack?: InstalledPack, city?: City) =>
+  pack?.root === 'cache' && city !== undefined && isOutdated(pack, city);
+
+/** The pack to read a city from. A stale one gives way to the API. */
 export function selectPackToRead(state: RootState, cityId: string) {
   const pack = selectInstalledPack(state, cityId);
   const city = selectCity(state, cityId);
-  const isStale = pack?.root === 'cache' && city && isOutdated(pack, city);
-  return isStale && selectIsOnline(state) ? undefined : pack;
+  return isStale(pack, city) && selectIsOnline(state) ? undefined : pack;
 }
 
 /** Which edition of a city the screens should show. */

@@ -2,23 +2,28 @@ import { CityDataError, openCity } from '@cheap-eats/domain';
 import type { AppThunk } from '@app/store';
 import { selectIsOnline } from '@features/device';
 import {
+  isPackOnDisk,
   packLost,
   readPackIndex,
   selectInstalledPack,
   type InstalledPack,
 } from '@features/packs';
-import { ApiError } from '@services/api/ApiError';
 import { selectPackToRead, type LoadedCity } from './citySource';
 
 export type LoadFailure = 'failed' | 'needsAppUpdate';
 
-/** Gives nothing for a pack that cannot be read, and forgets that pack. */
+/** Forgets a pack that is damaged or gone. Any other fault may pass, so its pack stays. */
 const readPack =
-  (pack: InstalledPack): AppThunk<Promise<LoadedCity | undefined>> =>
+  (pack: InstalledPack): AppThunk<Promise<LoadedCity | 'failed' | undefined>> =>
   async (dispatch, _getState, { files }) => {
     try {
       return { index: await readPackIndex(files, pack), pack };
-    } catch {
+    } catch (error) {
+      const isDamaged =
+        error instanceof CityDataError || error instanceof SyntaxError;
+      if (!isDamaged && (await isPackOnDisk(files, pack).catch(() => true))) {
+        return 'failed';
+      }
       dispatch(packLost(pack));
     }
   };
@@ -40,12 +45,8 @@ export const loadCity =
       if (error instanceof CityDataError && error.reason === 'newerFormat') {
         return 'needsAppUpdate';
       }
-      // A connection that leads nowhere is as good as none, so an outdated pack will do.
+      // Older prices, marked as such, serve better than none.
       const outdated = selectInstalledPack(getState(), cityId);
-      const isUnreachable = error instanceof ApiError && error.status === 0;
-      if (outdated && isUnreachable) {
-        return (await dispatch(readPack(outdated))) ?? 'failed';
-      }
-      return 'failed';
+      return (outdated && (await dispatch(readPack(outdated)))) ?? 'failed';
     }
   };

@@ -2,7 +2,7 @@ export { default as OfflineBadge } from './components/OfflineBadge';
 export { default as PackBanner } from './components/PackBanner';
 export { formatSize } from './formatSize';
 export { useCityTiles } from './hooks/useCityTiles';
-export { readPackIndex } from './install/installPack';
+export { isPackOnDisk, readPackIndex } from './install/installPack';
 export { cityViewed, packLost, packsReducer } from './packsSlice';
 export { packsStorage } from './packsStorage';
 export { isOutdated, type InstalledPack } from './records';

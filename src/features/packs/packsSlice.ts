@@ -10,12 +10,15 @@ export interface PacksState {
   transfers: Record<string, Transfer>;
   /** Every city viewed, the latest first. */
   viewedCityIds: string[];
+  /** False when no pointers were restored, until the disk has been searched. */
+  knowsDisk: boolean;
 }
 
 const initialState: PacksState = {
   installed: {},
   transfers: {},
   viewedCityIds: [],
+  knowsDisk: false,
 };
 
 function isInstalled(state: PacksState, placement: Placement) {
@@ -70,6 +73,13 @@ const packsSlice = createSlice({
         .slice(CACHED_CITY_LIMIT)
         .forEach(cityId => delete state.installed[cityId]);
     },
+    /** Of a city's two versions the older counts: the newer may be half unpacked. */
+    packsFound(state, { payload: packs }: PayloadAction<InstalledPack[]>) {
+      for (const pack of packs) {
+        state.installed[pack.release.cityId] ??= pack;
+      }
+      state.knowsDisk = true;
+    },
     packDeleted(state, { payload: cityId }: PayloadAction<string>) {
       delete state.installed[cityId];
       delete state.transfers[cityId];
@@ -100,6 +110,7 @@ export const {
   transferChanged,
   transferCancelled,
   packInstalled,
+  packsFound,
   packDeleted,
   packLost,
 } = packsSlice.actions;

@@ -15,6 +15,7 @@ export const packsStorage = defineStorage({
     installed: z.record(z.string(), installedPackSchema),
     transfers: z.record(z.string(), transferSchema),
     viewedCityIds: z.array(z.string()),
+    knowsDisk: z.boolean(),
   }),
   save: (state: PacksState) => state,
   restore: (stored): PacksState => ({

@@ -8,6 +8,7 @@ const releaseSchema = z.object({
   version: z.int(),
   format: z.int(),
   sizeBytes: z.int(),
+  /** Only its start, for a pack that was found again by its folder's name. */
   sha256: z.string(),
 });
 export type Release = z.infer<typeof releaseSchema>;
@@ -69,4 +70,4 @@ export function latestRelease(city: City): Release | null {
 
 /** By hash, because a server restored from a backup uses version numbers again. */
 export const isOutdated = ({ release }: Placement, city: City) =>
-  city.packSha256 !== null && city.packSha256 !== release.sha256;
+  city.packSha256 !== null && !city.packSha256.startsWith(release.sha256);

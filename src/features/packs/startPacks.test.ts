@@ -103,3 +103,23 @@ test('after the files vanish, a cached city is fetched again and a download says
   });
   expect(phone.fault('naha')).toBe('lost');
 });
+
+test('downloads outlive the loss of their stored pointers', async () => {
+  const phone = createPackPhone();
+  await phone.publish('naha', 390);
+  await phone.download('naha');
+  await phone.connect('offline');
+  phone.services.files.disk.set('kept/packs/kobe-1/junk', Uint8Array.of(1));
+  phone.services.keyValueStore.set('packs', '{"version":');
+  await phone.restart();
+  await phone.restart();
+  expect(phone.onDisk()).toEqual(['kept/packs/naha-1']);
+  expect(phone.pack('naha').state).toBe('ready');
+  expect(await phone.priceOnDisk('naha')).toBe(390);
+
+  await phone.connect('unmetered');
+  await phone.publish('naha', 420);
+  expect(phone.pack('naha').state).toBe('outdated');
+  await phone.download('naha');
+  expect(phone.onDisk()).toEqual(['kept/packs/naha-2']);
+});

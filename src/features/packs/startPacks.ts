@@ -2,7 +2,7 @@ import type { AppThunk, RootState, Runtime } from '@app/store';
 import { selectCurrentCity } from '@features/cities';
 import { selectConnection } from '@features/device';
 import { stopAll } from '@utils/stopAll';
-import { entryOf } from './install/paths';
+import { isPackOnDisk } from './install/installPack';
 import { startInstaller } from './install/startInstaller';
 import { packLost } from './packsSlice';
 import { isOutdated, type FaultReason } from './records';
@@ -42,8 +42,7 @@ function selectCityIdToCache(state: RootState) {
 
 const forgetLostPacks: AppThunk = (dispatch, getState, { files }) => {
   Object.values(selectInstalledPacks(getState())).forEach(async pack => {
-    // Android purges file by file, oldest first, and the manifest is unpacked first.
-    if ((await files.sizeOf(entryOf(pack, 'manifest'))) === 0) {
+    if (!(await isPackOnDisk(files, pack))) {
       dispatch(packLost(pack));
     }
   });

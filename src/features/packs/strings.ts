@@ -72,6 +72,8 @@ const en = {
     mobileData: 'The street map of {{city}} is {{size}}.',
     streetsFailed: 'The street map did not load. {{reason}}',
     outdated: '{{city}} has newer prices ({{size}}).',
+    oldPrices:
+      'These prices are from an older copy. The latest have not loaded yet.',
     updating: 'Updating {{city}}…',
     updateFailed: 'The update failed. {{reason}}',
   },
@@ -151,6 +153,7 @@ const ja: typeof en = {
     mobileData: '{{city}}の地図は{{size}}あります。',
     streetsFailed: '地図を読み込めませんでした。{{reason}}',
     outdated: '{{city}}に新しい価格があります（{{size}}）。',
+    oldPrices: '最新の価格を読み込めていないため、以前の価格を表示しています。',
     updating: '{{city}}を更新中…',
     updateFailed: '更新できませんでした。{{reason}}',
   },

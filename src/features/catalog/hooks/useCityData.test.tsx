@@ -80,6 +80,7 @@ describe('an outdated cached pack', () => {
     expect(priceIn(result)).toBe(520);
     await act(() => phone.connect('offline'));
     expect(priceIn(result)).toBe(520);
+    expect(result.current.hasOldPrices).toBe(false);
   });
 
   test('serves while offline, until the signal returns', async () => {
@@ -90,14 +91,19 @@ describe('an outdated cached pack', () => {
     expect(priceIn(result)).toBe(520);
   });
 
-  test('serves when the connection leads nowhere, until it does', async () => {
-    api.failure = ApiError.unreachable('A login page');
-    const { result } = await show(useCityData, 'tokyo');
-    expect(priceIn(result)).toBe(480);
-    api.failure = null;
-    await act(phone.waitAMinute);
-    expect(priceIn(result)).toBe(520);
-  });
+  test.each([ApiError.unreachable('A login page'), SERVER_AWAY])(
+    'serves, marked as old, while the API fails: %s',
+    async failure => {
+      api.failure = failure;
+      const { result } = await show(useCityData, 'tokyo');
+      expect(priceIn(result)).toBe(480);
+      expect(result.current.hasOldPrices).toBe(true);
+      api.failure = null;
+      await act(phone.waitAMinute);
+      expect(priceIn(result)).toBe(520);
+      expect(result.current.hasOldPrices).toBe(false);
+    },
+  );
 });
 
 test('offline without a pack, it loads by itself on reconnecting', async () => {
@@ -141,6 +147,19 @@ test('a pack that cannot be read falls back to the API and offers Retry', async 
   const { result } = await show(useCityData, 'tokyo');
   expect(priceIn(result)).toBe(480);
   expect(phone.fault('tokyo')).toBe('lost');
+});
+
+test('one failed read does not cost a traveller the download', async () => {
+  await phone.download('tokyo');
+  await phone.connect('offline');
+  jest
+    .spyOn(phone.services.files, 'readJson')
+    .mockRejectedValueOnce(new TypeError('Network request failed'));
+  const { result } = await show(useCityData, 'tokyo');
+  expect(result.current.status).toBe('failed');
+  act(() => result.current.retry());
+  await act(settle);
+  expect(priceIn(result)).toBe(480);
 });
 
 test('tells a city with no places from one that needs a newer app', async () => {

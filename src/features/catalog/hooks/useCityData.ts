@@ -13,7 +13,7 @@ import {
   selectRetryMoment,
 } from '@features/packs';
 import { useAppDispatch, useAppSelector } from '@hooks/useStore';
-import { selectWantedEdition } from '../citySource';
+import { isStale, selectWantedEdition } from '../citySource';
 import { useCityShelf } from './useCityShelf';
 
 export type CityData =
@@ -24,6 +24,8 @@ export type CityData =
       credits: string[];
       /** The signal went after loading, and a restart would lose this city. */
       offlineWithoutPack: boolean;
+      /** A cached copy stands in for newer prices that have not loaded. */
+      hasOldPrices: boolean;
     }
   | { status: 'failed'; retry: () => void }
   | { status: 'loading' | 'offline' | 'empty' | 'needsAppUpdate' };
@@ -68,9 +70,17 @@ export function useCityData(cityId: string): CityData {
     if (typeof entry === 'object') {
       const { index, pack } = entry;
       const { notice = null, credits = [] } = pack ?? city ?? {};
+      const hasOldPrices = isStale(pack, city);
       return index.size === 0
         ? { status: 'empty' }
-        : { status: 'ready', index, notice, credits, offlineWithoutPack };
+        : {
+            status: 'ready',
+            index,
+            notice,
+            credits,
+            offlineWithoutPack,
+            hasOldPrices,
+          };
     }
     if (offlineWithoutPack) {
       return { status: 'offline' };

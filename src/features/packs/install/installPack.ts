@@ -8,7 +8,7 @@ import type { Files } from '@services/files';
 import type { InstalledPack, Placement } from '../records';
 import { fetchArchive, type FetchOptions } from './fetchArchive';
 import { PackError } from './PackError';
-import { archiveOf, entryOf, folderOf } from './paths';
+import { archiveOf, entryIn, folderOf } from './paths';
 
 /** Left free, so that a download never takes the room that saves need. */
 const SPARE_BYTES = 5_000_000;
@@ -24,13 +24,22 @@ async function requireSpace(files: Files, bytes: number) {
 }
 
 export const readPackIndex = async (files: Files, pack: Placement) =>
-  openCity(await files.readJson(entryOf(pack, 'restaurants')));
+  openCity(await files.readJson(entryIn(folderOf(pack), 'restaurants')));
+
+/** Android purges file by file, oldest first, and these two are unpacked first. */
+export async function isPackOnDisk(files: Files, pack: Placement) {
+  const folder = folderOf(pack);
+  return (
+    (await files.sizeOf(entryIn(folder, 'manifest'))) > 0 &&
+    (await files.sizeOf(entryIn(folder, 'restaurants'))) > 0
+  );
+}
 
 /** Reads the pack as the app will, so that an unreadable one replaces nothing. */
 async function checkedManifest(files: Files, pack: Placement) {
   try {
     await readPackIndex(files, pack);
-    const manifest = await files.readJson(entryOf(pack, 'manifest'));
+    const manifest = await files.readJson(entryIn(folderOf(pack), 'manifest'));
     return packManifestSchema.parse(manifest);
   } catch (error) {
     throw new PackError(

@@ -2,9 +2,10 @@ import type { RootState, Runtime } from '@app/store';
 import { refreshCities } from '@features/cities';
 import { selectIsStorageFailing } from '@features/device';
 import { stopAll } from '@utils/stopAll';
-import { packInstalled, transferChanged } from '../packsSlice';
+import { packInstalled, packsFound, transferChanged } from '../packsSlice';
 import type { Transfer } from '../records';
 import { selectDueTransfer } from '../selectors';
+import { findKeptPacks } from './findKeptPacks';
 import { installPack } from './installPack';
 import { PackError } from './PackError';
 import { folderOf } from './paths';
@@ -39,6 +40,18 @@ async function runTransfer(
   }
 }
 
+async function tidyDisk({ store, services: { files, clock } }: Runtime) {
+  if (!store.getState().packs.knowsDisk) {
+    const found = await findKeptPacks(files);
+    const downloadedAt = clock.now();
+    store.dispatch(packsFound(found.map(pack => ({ ...pack, downloadedAt }))));
+  }
+  // While a new pointer is not stored, the old folder is what a restart opens.
+  if (!selectIsStorageFailing(store.getState())) {
+    await sweep(files, store.getState().packs);
+  }
+}
+
 function selectDueFolder(state: RootState) {
   const transfer = selectDueTransfer(state);
   return transfer && folderOf(transfer);
@@ -53,6 +66,7 @@ export function startInstaller(runtime: Runtime) {
   let attempt: AbortController | undefined;
   let isWorking = false;
   let isBehind = false;
+  let isStopped = false;
 
   async function catchUp() {
     isBehind = true;
@@ -60,15 +74,12 @@ export function startInstaller(runtime: Runtime) {
       return;
     }
     isWorking = true;
-    while (isBehind) {
+    while (isBehind && !isStopped) {
       isBehind = false;
-      // While a new pointer is not stored, the old folder is what a restart opens.
-      if (!selectIsStorageFailing(store.getState())) {
-        // Whatever cannot be deleted now is met again by the next sweep.
-        await sweep(services.files, store.getState().packs).catch(() => {});
-      }
+      // Whatever cannot be done now is met again next time.
+      await tidyDisk(runtime).catch(() => {});
       const transfer = selectDueTransfer(store.getState());
-      if (transfer) {
+      if (transfer && !isStopped) {
         attempt = new AbortController();
         await runTransfer(runtime, transfer, attempt.signal);
       }
@@ -84,7 +95,7 @@ export function startInstaller(runtime: Runtime) {
       catchUp();
     }),
     () => {
-      isBehind = false;
+      isStopped = true;
       attempt?.abort();
     },
   );
