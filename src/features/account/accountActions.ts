@@ -1,20 +1,27 @@
 import type { Session, SignInProvider, User } from '@cheap-eats/domain';
 import type { AppThunk } from '@app/store';
-import { selectAccountUser, signedIn, signedOut } from './accountSlice';
+import { signedIn, signedOut, type SignInMethod } from './accountSlice';
 import { openSession } from './openSession';
 
 const beginSession =
-  ({ token, user }: Session): AppThunk<Promise<void>> =>
+  ({ token, user }: Session, method: SignInMethod): AppThunk<Promise<void>> =>
   async (dispatch, getState, { secretStore, clock }) => {
     await secretStore.write(token);
-    const isReturning = selectAccountUser(getState())?.id === user.id;
-    dispatch(signedIn({ user, isReturning, at: clock.now() }));
+    const last = getState().account;
+    const isReturning = last.user?.id === user.id;
+    // By two methods one address can be two live accounts; by one method it cannot.
+    const isSameLogin =
+      last.method === method && !!user.email && last.user?.email === user.email;
+    const deletedUserId =
+      isSameLogin && !isReturning ? last.user?.id : undefined;
+    const at = clock.now();
+    dispatch(signedIn({ user, isReturning, method, deletedUserId, at }));
   };
 
 export const signInWithCode =
   (email: string, code: string): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { accountApi }) =>
-    dispatch(beginSession(await accountApi.verifyCode(email, code)));
+    dispatch(beginSession(await accountApi.verifyCode(email, code), 'code'));
 
 /** Does nothing when the user closes the provider's sheet. */
 export const signInWithProvider =
@@ -23,7 +30,7 @@ export const signInWithProvider =
     const credential = await socialSignIn.signIn(provider);
     if (credential) {
       const session = await accountApi.signInWith(provider, credential);
-      await dispatch(beginSession(session));
+      await dispatch(beginSession(session, provider));
     }
   };
 

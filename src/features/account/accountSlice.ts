@@ -1,12 +1,15 @@
-import type { User } from '@cheap-eats/domain';
+import type { SignInProvider, User } from '@cheap-eats/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { defineStorage } from '@utils/sliceStorage';
+
+export type SignInMethod = SignInProvider | 'code';
 
 /** The token is not here: it lives only in the secret store. */
 interface AccountState {
   /** Whose data is on this phone. Outlasts a session that the server ended. */
   user: User | null;
+  method?: SignInMethod;
   isSignedIn: boolean;
 }
 
@@ -14,6 +17,9 @@ interface SignIn {
   user: User;
   /** Whether the data already on the phone is this user's. */
   isReturning: boolean;
+  method: SignInMethod;
+  /** The last user, where this sign-in proves that their account was deleted. */
+  deletedUserId?: string;
   at: number;
 }
 
@@ -25,6 +31,7 @@ const accountSlice = createSlice({
   reducers: {
     signedIn: (_state, { payload }: PayloadAction<SignIn>) => ({
       user: payload.user,
+      method: payload.method,
       isSignedIn: true,
     }),
     sessionEnded(state) {
@@ -46,6 +53,7 @@ export const accountStorage = defineStorage({
   version: 1,
   schema: z.object({
     user: z.object({ id: z.string(), email: z.string().nullable() }).nullable(),
+    method: z.enum(['apple', 'google', 'code']).optional(),
     isSignedIn: z.boolean(),
   }),
   save: (state: AccountState) => state,

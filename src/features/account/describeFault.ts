@@ -1,3 +1,4 @@
+import { FIELD_FAULTS } from '@cheap-eats/domain';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import { ZodError } from 'zod';
@@ -5,10 +6,6 @@ import { ApiError } from '@services/api/ApiError';
 import { SessionOver } from './openSession';
 
 const EXPLAINED_CODES = [
-  'email_invalid',
-  'code_invalid',
-  'code_wrong',
-  'code_expired',
   'unreachable',
   'mail_unavailable',
   'identity_refused',
@@ -22,7 +19,10 @@ function codeOf(error: unknown) {
 }
 
 /** A field's fault reads the same whether the phone or the server found it. */
-export function describeFault(error: unknown, t: TFunction<'account'>): string {
+export function describeFault(
+  error: unknown,
+  t: TFunction<['account', 'common']>,
+): string {
   if (error instanceof SessionOver) {
     return t('fault.sessionEnded');
   }
@@ -33,6 +33,10 @@ export function describeFault(error: unknown, t: TFunction<'account'>): string {
           hours: Math.ceil(seconds / secondsInHour),
         })
       : t('fault.tooMany', { count: Math.ceil(seconds / secondsInMinute) });
+  }
+  const fieldFault = FIELD_FAULTS.find(known => known === codeOf(error));
+  if (fieldFault) {
+    return t(`common:fault.${fieldFault}`);
   }
   const code = EXPLAINED_CODES.find(known => known === codeOf(error));
   return t(`fault.${code ?? 'other'}`);

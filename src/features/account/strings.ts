@@ -20,10 +20,6 @@ const en = {
     resent: 'A new code is on its way',
   },
   fault: {
-    email_invalid: 'Enter an email address, such as you@example.com.',
-    code_invalid: 'Enter the 6 digits from the email.',
-    code_wrong: 'That code is not right. Try again.',
-    code_expired: 'That code no longer works. Send yourself a new one.',
     unreachable: 'Can’t reach the server. Check your connection and try again.',
     tooMany_one: 'Too many tries. Try again in {{count}} minute.',
     tooMany_other: 'Too many tries. Try again in {{count}} minutes.',
@@ -59,10 +55,6 @@ const ja: typeof en = {
     resent: '新しいコードを送りました',
   },
   fault: {
-    email_invalid: 'you@example.com の形式で入力してください。',
-    code_invalid: 'メールに届いた6桁の数字を入力してください。',
-    code_wrong: 'コードが違います。メールを確認して入力し直してください。',
-    code_expired: 'このコードは使えません。コードを再送信してください。',
     unreachable: 'サーバーに接続できません。通信状況を確認してください。',
     tooMany_one: '試行回数が多すぎます。{{count}}分後にお試しください。',
     tooMany_other: '試行回数が多すぎます。{{count}}分後にお試しください。',

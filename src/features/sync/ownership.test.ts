@@ -154,6 +154,7 @@ describe('deleting the account', () => {
     expect(b.select(selectAccountUser).id).not.toBe(deletedUser.id);
     expect([b.saved(), b.meals()]).toEqual([[], []]);
     expect([onServer.saved(), onServer.meals()]).toEqual([[], []]);
+    expect(b.storedText()).not.toContain(deletedUser.id);
   });
 
   test('clears the phone even when a sync meets the 401 first', async () => {

@@ -4,7 +4,7 @@ import { describeFault } from '../describeFault';
 
 /** Runs one request at a time, and puts its failure into words. */
 export function useAccountRequest() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<string>();
   // Autofill and the return key can both submit before the next render.

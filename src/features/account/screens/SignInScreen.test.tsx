@@ -98,7 +98,9 @@ test('a short code costs no try, and a wrong one just one', async () => {
   await askForCode();
   await type('Code', '999');
   await press('Sign in');
-  expect(screen.getByText('Enter the 6 digits from the email.')).toBeVisible();
+  expect(
+    screen.getByText('Enter the six digits from the email.'),
+  ).toBeVisible();
 
   await type('Code', '999999');
   expect(screen.getByText(/That code is not right/)).toBeVisible();

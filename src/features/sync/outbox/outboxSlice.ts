@@ -54,9 +54,11 @@ const outboxSlice = createSlice({
       .addCase(changesSettled, (state, { payload }) => ({
         changes: foldRefusals(settle(current(state).changes, payload)),
       }))
-      .addCase(signedIn, (state, { payload: { user, at } }) => ({
-        changes: mergeAnonymous(current(state).changes, user.id, at),
-      }))
+      .addCase(signedIn, (state, { payload: { user, at, deletedUserId } }) => {
+        const { changes } = current(state);
+        const kept = changes.filter(one => one.userId !== deletedUserId);
+        return { changes: mergeAnonymous(kept, user.id, at) };
+      })
       .addCase(signedOut, (state, { payload: user }) => ({
         changes: current(state).changes.filter(one => one.userId !== user.id),
       })),

@@ -20,6 +20,7 @@ export function createSender({ dispatch, getState }: AppStore) {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const hasWork = () =>
+    !lifetime.signal.aborted &&
     selectIsSignedIn(getState()) &&
     selectIsOnline(getState()) &&
     !isToldToWait &&

@@ -38,10 +38,11 @@ export const runRound =
       await dispatch(pullSaves(session));
     }
     const hasSentMeals = await dispatch(sendOutbox(session));
-    if (withPull) {
-      await dispatch(pullMeals(session));
-    }
+    // Before the meals complete the copy: a badge that arrives later is announced as new.
     if (withPull || hasSentMeals) {
       dispatch(badgesPulled(await session.call(api => api.listBadges())));
+    }
+    if (withPull) {
+      await dispatch(pullMeals(session));
     }
   };

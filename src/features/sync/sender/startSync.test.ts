@@ -1,6 +1,11 @@
 import { foregroundChanged } from '@features/device';
 import { ApiError } from '@services/api/ApiError';
-import { pass, twoSignedInPhones } from '../../../../test/app/syncedPhones';
+import {
+  pass,
+  twoPhones,
+  twoSignedInPhones,
+} from '../../../../test/app/syncedPhones';
+import { selectBadges, selectHasMealCopy } from '../mealSelectors';
 
 const refusal = (status, retryAfter?) =>
   new ApiError(status, { code: 'no', message: 'No' }, retryAfter);
@@ -108,4 +113,18 @@ test('a 429 is waited out, whatever the user does meanwhile', async () => {
 
   await pass(1000);
   expect(onServer.saved()).toEqual(['curry', 'ramen']);
+});
+
+test('the badges of old are there by the time that a first copy is complete', async () => {
+  const { a, b } = twoPhones();
+  await a.signIn();
+  await a.log();
+  b.line.delay = () => new Promise(done => setTimeout(done, 100));
+  await b.signIn();
+  for (let step = 0; step < 9 && !b.select(selectHasMealCopy); step++) {
+    await pass(50);
+  }
+
+  expect(b.select(selectHasMealCopy)).toBe(true);
+  expect(b.select(selectBadges)[0].earnedAt).not.toBeNull();
 });
