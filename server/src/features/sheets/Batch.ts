@@ -33,8 +33,7 @@ const originOf = ({ layout, number }: Line): Origin => ({
 const locate = ({ restaurant, inherits }: Listing, line: Line) => ({
   restaurant,
   inherits,
-  file: line.layout.file,
-  row: line.number,
+  ...originOf(line),
 });
 
 /** Gathers the rows of one import. Branches stay drafts until every menu is known. */

@@ -11,7 +11,10 @@ export function remember<Input, Output>(
   const known = new Map<string, Output>();
   return input => {
     const key = keyOf(input);
-    const output = known.get(key) ?? read(input);
+    const remembered = known.get(key);
+    if (remembered !== undefined) return remembered;
+
+    const output = read(input);
     if (known.size < MOST_REMEMBERED) known.set(key, output);
     return output;
   };

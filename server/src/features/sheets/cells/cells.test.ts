@@ -4,6 +4,7 @@ import { findCity, inferCity } from './city.ts';
 import { parseCondition, tidyCondition } from './condition.ts';
 import { parsePastDate, parsePastTimestamp } from './date.ts';
 import { deriveId } from './names.ts';
+import { parsePosition } from './position.ts';
 import { parsePrice, priceWithTax } from './price.ts';
 
 const TODAY = '2027-01-05';
@@ -13,7 +14,7 @@ describe('prices', () => {
   test.each([
     ['７５０円（税込）', 750], ['\\430', 430], ['￥1,000-', 1000], ['¥780.-', 780], ['780 yen', 780], ['780.0', 780],
     ['600円（税別）', 660], ['税抜 455円', 500], ['500円+税', 550], ['500 + tax', 550], ['599円(税別・持ち帰り)', 646],
-    ['500円（税別8%）', 540], ['600円（税込660円）', 660], ['660円（税込10%）', 660],
+    ['500円（税別8%）', 540], ['600円（税込660円）', 660], ['660円（税込10%）', 660], ['430円（並）', 430],
   ])('%s is ¥%i', (cell, yen) => {
     expect(priceWithTax(parsePrice(cell), 'ramen')).toBe(yen);
   });
@@ -39,7 +40,7 @@ describe('dates', () => {
   // prettier-ignore
   test.each([
     '2026-12-03', '2026/12/3', '２０２６．１２．３', '2026年12月3日（木）', '20261203', 'R8.12.3', '令和8年12月3日',
-    '3 Dec 2026', 'December 3, 2026', '46359', '2026/12/3 9:30', '2026-12-02T15:00:00Z',
+    '3 Dec 2026', 'December 3, 2026', '46359', '2026/12/3 9:30', '2026-12-02T15:00:00Z', '2026/12/3現在',
   ])('%s', cell => {
     expect(parsePastDate(cell, TODAY)).toBe('2026-12-03');
   });
@@ -121,6 +122,10 @@ test.each([
   ['そば・うどん', 'udon_soba'],
   ['Set meal', 'teishoku'],
   ['喫茶店', 'cafe'],
+  ['カレーうどん', 'udon_soba'],
+  ['海鮮居酒屋', 'izakaya'],
+  ['ラーメン、餃子', 'ramen'],
+  ['焼きそば', 'other'],
 ])('the category %s is %s', (cell, category) => {
   expect(parseCategory(cell)).toBe(category);
 });
@@ -128,6 +133,16 @@ test.each([
 test.each(['ラーメン・カレー', 'pizza'])('the category %s is refused', cell => {
   expect(() => parseCategory(cell)).toThrow('not a category');
 });
+
+test.each(['(33.59, 130.4)', '北緯33.59 東経130.4', `33°35'24"N 130°24'00"E`])(
+  'the position %s',
+  cell => {
+    expect(parsePosition(cell)).toEqual({
+      lat: expect.closeTo(33.59, 6),
+      lng: expect.closeTo(130.4, 6),
+    });
+  },
+);
 
 test('a derived id never changes', () => {
   expect(

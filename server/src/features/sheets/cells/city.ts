@@ -18,6 +18,7 @@ const FARTHEST_KM = 30;
 const TOKYO_WARD =
   /^(?:千代田|新宿|文京|台東|墨田|江東|品川|目黒|大田|世田谷|渋谷|中野|杉並|豊島|荒川|板橋|練馬|足立|葛飾|江戸川|(?:東京)?23)区/;
 const SHARED_WARD = /^(?:中央|港|北)区/;
+const LONE_WARD = /^[^市]+区$|^\w+[- ](?:ku|ward)\b/i;
 const ADDRESS = new RegExp(
   `^(?:日本国?[、,]?)?(?:〒?\\d{3}\\D?\\d{4})?(${PREFECTURES.join('|')})?(.*)`,
 );
@@ -52,12 +53,17 @@ export const findCity = (text: string): CityFacts | undefined =>
   byFoldedName.get(foldText(text)) ??
   cityOfJapaneseAddress(text);
 
-export const parseCity = (text: string, prefecture: string): CityFacts =>
-  findCity(text) ??
-  cityOfJapaneseAddress(prefecture + text) ??
-  refuse(
+/** Undefined for a ward outside Tokyo, which leaves it to the address and the position. */
+export function parseCity(
+  text: string,
+  prefecture: string,
+): CityFacts | undefined {
+  const city = findCity(text) ?? cityOfJapaneseAddress(prefecture + text);
+  if (city || LONE_WARD.test(text)) return city;
+  return refuse(
     `${quote(text)} is not one of the ${CITY_FACTS.length} covered cities`,
   );
+}
 
 /** For a row that names no city: its address decides, else the one centre nearby. */
 export const inferCity = (address: string, position: LatLng): CityFacts =>

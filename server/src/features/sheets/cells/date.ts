@@ -9,10 +9,9 @@ import {
 import { updatedOn } from '../menus.ts';
 import { quote, refuse } from '../problems.ts';
 import { MONTH, monthDay, monthNumber } from './months.ts';
-import { usualWidth } from './text.ts';
+import { SPREADSHEET_DAY_ZERO, usualWidth } from './text.ts';
 
 const EARLIEST = '2000-01-01';
-const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const YEAR_BEFORE_ERA: Record<string, number> = {
   R: 2018,
   令: 2018,
@@ -24,6 +23,7 @@ const INSTANT =
   /^\d{4}-\d\d-\d\d[T ](?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-][01]\d:?[0-5]\d)$/;
 const TIME_OF_DAY = /[T ]\s*([01]?\d|2[0-3]):([0-5]\d)(?::\d\d(?:\.\d+)?)?$/;
 const WEEKDAY = /\s*(?:\([日月火水木金土]\)|\(?[日月火水木金土]曜日?\)?)$/;
+const AS_OF = /\s*(?:現在|時点|確認|調べ)$/;
 const MONTH_AND_DAY =
   '\\s*[-/.年]\\s*(?<month>\\d\\d?)\\s*[-/.月]\\s*(?<day>\\d\\d?)\\s*日?';
 const FORMS = [
@@ -64,7 +64,10 @@ function readDate(text: string): string {
   }
   if (/^\d{5}$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Number(text));
 
-  const bare = text.replace(TIME_OF_DAY, '').replace(WEEKDAY, '');
+  const bare = text
+    .replace(AS_OF, '')
+    .replace(TIME_OF_DAY, '')
+    .replace(WEEKDAY, '');
   for (const form of FORMS) {
     const { era = '', year, month, day } = form.exec(bare)?.groups ?? {};
     if (!month) continue;

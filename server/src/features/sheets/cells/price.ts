@@ -14,11 +14,11 @@ export interface TypedPrice {
 const BEFORE_TAX =
   /税別|税抜き?|外税|本体|\+\s*(?:消費)?税|(?:\+|plus|before|excl?\.?|excluding)\s*tax|tax\s+(?:excluded|not included)/gi;
 const WITH_TAX =
-  /税込み?|内税|(?:with|incl?\.?|including)\s*tax|tax\s+(?:included|incl?\.?)/gi;
+  /税(?:\d+%)?込み?|内税|(?:with|incl?\.?|including)\s*tax|tax\s+(?:included|incl?\.?)/gi;
 const TAKEAWAY = /テイクアウト|お?持ち?帰り|軽減税率|take[ -]?(?:away|out)/gi;
 const TAX_RATE = /(?<!\d)(8|10)\s*%/g;
 const DECORATION =
-  /価格|円|yen|jpy|[¥\\()[\]・:、]|\.0+(?!\d)(?<!\.000)|\.?[-−ー―]\s*(?=$|\()/gi;
+  /価格|並盛?り?|円|yen|jpy|[¥\\()[\]・:、]|\.0+(?!\d)(?<!\.000)|\.?[-−ー―]\s*(?=$|\()/gi;
 const APPROXIMATE =
   /約|およそ|前後|程度|[くぐ]らい|位|ほど|円台|about|approx|around|roughly|ish|ca\.|[?≈≒]/i;
 const RANGE =

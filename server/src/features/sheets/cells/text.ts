@@ -1,20 +1,23 @@
+import { MINUTES_PER_DAY, toClockTime } from '@cheap-eats/domain';
 import { quote, refuse } from '../problems.ts';
 
 const MAX_CELL_LENGTH = 4000;
 const MAX_LINE_LENGTH = 300;
 
+export const SPREADSHEET_DAY_ZERO = '1899-12-30';
+const MINUTE = 60_000;
+
 const UNTIDY =
   /[\p{Cc}\p{Cf}\p{Cs}\p{M}\u00a0\u2000-\u200a\u202f\ufffd-\uffff]/u;
 const DAMAGED = /(?![\t\r\n])[\p{Cc}\p{Cs}\ufffd-\uffff]/u;
-const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|NUM|NULL|DIV\/0|ERROR)!)$/;
+const FORMULA_ERROR =
+  /^#(?:N\/A|NAME\?|(?:REF|VALUE|NUM|NULL|DIV\/0|ERROR|CALC|SPILL)!)$/;
 const DASHES_ONLY = /^[-‐–—―−ー－]+$/;
 
 /** A cell's text, or '' where it is empty or struck out with a dash. */
 export function cellText(value: unknown): string {
-  // A spreadsheet's dates have no time zone; the reader hands them over as UTC.
-  if (value instanceof Date) {
-    return value.toJSON()?.slice(0, 19) ?? refuse('is not a real date');
-  }
+  if (value instanceof Date) return dateText(value);
+  if (typeof value === 'number') return numberText(value);
   if (typeof value === 'object' && value !== null) {
     refuse(`must be text or a number, not ${quote(JSON.stringify(value))}`);
   }
@@ -32,6 +35,29 @@ export function oneLine(text: string): string {
 
 /** Full-width letters and digits, and half-width kana, in their usual width. */
 export const usualWidth = (text: string) => text.normalize('NFKC');
+
+/**
+ * A spreadsheet's dates have no time zone, and arrive as UTC. A time of day is
+ * a date just after day zero. Both are fractions, and may fall a hair short.
+ */
+function dateText(date: Date): string {
+  const instant = Math.round(date.getTime() / 1000) * 1000;
+  const minutes = Math.round(
+    (instant - Date.parse(SPREADSHEET_DAY_ZERO)) / MINUTE,
+  );
+  if (minutes >= 0 && minutes < 2 * MINUTES_PER_DAY) {
+    return (minutes > MINUTES_PER_DAY ? '翌' : '') + toClockTime(minutes);
+  }
+  return (
+    new Date(instant).toJSON()?.slice(0, 19) ?? refuse('is not a real date')
+  );
+}
+
+/** =500*1.1 shows as 550, and is stored as 550.0000000000001. */
+function numberText(value: number): string {
+  const whole = Math.round(value);
+  return String(Math.abs(value - whole) < 1e-11 ? whole : value);
+}
 
 function limitLength(text: string, limit: number): void {
   if (text.length > limit) refuse(`is longer than ${limit} characters`);

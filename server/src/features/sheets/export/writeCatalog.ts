@@ -1,3 +1,4 @@
+import type { Restaurant } from '@cheap-eats/domain';
 import { writeCondition } from '../cells/condition.ts';
 import { writeSchedule } from '../hours/writeSchedule.ts';
 import { type ChainMenu, inheritedFields, type Listing } from '../menus.ts';
@@ -42,58 +43,23 @@ export const writeCatalogFile = (path: string, listings: readonly Listing[]) =>
   writeTable(path, PLACE_COLUMNS, listings.map(placeLine));
 
 export const writeMenuFile = (path: string, menus: readonly ChainMenu[]) =>
-  writeTable(path, MENU_COLUMNS, menus.map(menuLine));
+  writeTable(path, MENU_COLUMNS, menus.map(offerLine));
 
-function offerLine(offer: Omit<ChainMenu, 'chain' | 'prefecture'>): Line {
-  const { nameEn, category, priceYen, dishJa, dishEn, priceCondition } = offer;
-  return {
-    nameEn,
-    category,
-    priceYen,
-    priceCheckedAt: new Date(offer.priceCheckedAt),
-    dishJa,
-    dishEn,
-    priceCondition: priceCondition && writeCondition(priceCondition),
-  };
-}
-
-const menuLine = (menu: ChainMenu): Line => ({
-  chain: menu.chain,
-  prefecture: menu.prefecture ?? undefined,
-  ...offerLine(menu),
+const offerLine = (offer: ChainMenu | Restaurant) => ({
+  ...offer,
+  priceCheckedAt: new Date(offer.priceCheckedAt),
+  priceCondition: offer.priceCondition && writeCondition(offer.priceCondition),
 });
 
 function placeLine({ restaurant, inherits }: Listing): Line {
-  const {
-    id,
-    cityId,
-    chain,
-    nameJa,
-    nameKana,
-    addressText,
-    lat,
-    lng,
-    updatedAt,
-  } = restaurant;
   const line: Line = {
-    ...{
-      id,
-      cityId,
-      chain,
-      nameJa,
-      nameKana,
-      addressText,
-      lat,
-      lng,
-      updatedAt,
-    },
     ...offerLine(restaurant),
     ...writeSchedule(restaurant),
     hoursNoteJa: restaurant.hoursNote?.ja,
     hoursNoteEn: restaurant.hoursNote?.en,
     sample: restaurant.sample && 'yes',
   };
-  if (chain) {
+  if (restaurant.chain) {
     line.dishJa ??= 'none';
     line.priceCondition ??= 'none';
   }

@@ -9,7 +9,8 @@ import { guardText } from '../files/textGuard.ts';
 import { isFileFault } from '../problems.ts';
 import type { Field } from '../rows/fields.ts';
 
-export type Line = Partial<Record<Field, string | number | Date>>;
+/** Fields that have a column hold text, a number or a date. */
+export type Line = Partial<Record<Field, unknown>>;
 
 /** Each column's width in characters, in the order in which they are written. */
 export type Columns = [Field, number][];
@@ -74,9 +75,9 @@ async function writeXlsx(
 }
 
 /** The text format keeps 0012 and =A1 as they are, also once they are edited. */
-const toCell = (value: Line[Field]) =>
-  typeof value === 'string'
-    ? value
-      ? { value, type: String, format: '@' }
-      : undefined
-    : value;
+function toCell(value: unknown) {
+  if (typeof value === 'number' || value instanceof Date) return value;
+  return value
+    ? { value: String(value), type: String, format: '@' }
+    : undefined;
+}

@@ -1,12 +1,13 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
-import { isFileFault, Refusal, refuse } from '../problems.ts';
+import { isFileFault, type Problem, Refusal, refuse } from '../problems.ts';
 import { type Layout, planLayout } from '../rows/layout.ts';
 import { Row } from '../rows/Row.ts';
 import { type RowSink, SheetReader } from '../rows/SheetReader.ts';
 import { limitBytes } from './limits.ts';
 import { readDelimited } from './readDelimited.ts';
 import { isRecord, readJson } from './readJson.ts';
+import { readText } from './readText.ts';
 import { readWorkbook } from './readWorkbook.ts';
 
 const WORKBOOK_ENDINGS = ['.xlsx', '.xlsm', '.xls', '.ods', '.numbers'];
@@ -33,7 +34,7 @@ async function addFile(path: string, sink: RowSink): Promise<void> {
   if (WORKBOOK_ENDINGS.includes(ending)) return addWorkbook(path, sink);
 
   const sheet = new SheetReader(path, sink);
-  await readDelimited(path, sheet);
+  readDelimited(await readText(path), sheet);
   if (!sheet.finish()) refuse(NO_HEADINGS);
 }
 
@@ -41,22 +42,26 @@ async function addWorkbook(path: string, sink: RowSink) {
   const worksheets = (await readWorkbook(await readFile(path))).filter(
     ({ data }) => data.length > 0,
   );
-  const skipped: string[] = [];
-  for (const { sheet: name, data } of worksheets) {
+  const skipped: Problem[] = [];
+  for (const { sheet: name, data, hidden } of worksheets) {
     const file = worksheets.length > 1 ? `${path} [${name}]` : path;
+    if (hidden) {
+      skipped.push({ file, cause: 'skipped: it is hidden' });
+      continue;
+    }
     const sheet = new SheetReader(file, sink);
     try {
       data.forEach(cells => sheet.add(cells));
-      if (!sheet.finish()) skipped.push(file);
+      if (!sheet.finish()) {
+        skipped.push({ file, cause: 'skipped: it has no known headings' });
+      }
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refuse(`worksheet ${name}: ${error.message}`);
     }
   }
   if (skipped.length === worksheets.length) refuse(NO_HEADINGS);
-  for (const file of skipped) {
-    sink.notices.push({ file, cause: 'skipped: it has no known headings' });
-  }
+  sink.notices.push(...skipped);
 }
 
 function addRecords(file: string, records: unknown[], sink: RowSink): void {

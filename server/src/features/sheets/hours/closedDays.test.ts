@@ -31,6 +31,9 @@ test.each([
   ['31 Dec to 3 Jan', 'Dec 31 - Jan 3'],
   ['1月1日、2日', 'Jan 1; Jan 2'],
   ['無休（元日を除く）', 'Jan 1'],
+  ['12月30日から翌年1月4日まで', 'Dec 30 - Jan 4'],
+  ['日曜日及び国民の祝日', 'Sun; holidays'],
+  ['無休（お盆も休まず営業）', ''],
   ['年末年始', 'Dec 31 - Jan 1'],
 ])('%s closes %j', (cell, closedDays) => {
   expect(writeSchedule(read(cell)).closedDays).toBe(closedDays);
@@ -39,6 +42,9 @@ test.each([
 test.each([
   ['不定休', 'Closed on irregular days.'],
   ['施設に準ずる', "Follows its building's opening days and hours."],
+  ['不定休（SNSでお知らせ）', 'Closed on irregular days.'],
+  ['駅ビル休館日', "Follows its building's opening days and hours."],
+  ['冬季休暇', 'Closed for some days in winter.'],
   ['年末年始・お盆', 'Closed over New Year. Closed for some days in summer.'],
 ])('%s becomes a note', (cell, note) => {
   expect(read(cell).hoursNote?.en).toBe(note);

@@ -19,7 +19,8 @@ import { checkEveryDay, closeDays } from './week/closeDays.ts';
 import { planWeek, type Week } from './week/planWeek.ts';
 import { closedOnNote } from './words/noteWords.ts';
 
-const UNKNOWN = /^(?:不明|未確認|未定|要確認|情報なし|unknown|n\/a|[?？])$/i;
+const UNKNOWN =
+  /^(?:不明|未確認|未定|要確認|要問い?合わ?せ|情報なし|unknown|n\/a|[?？])$/i;
 
 const known = (cell: string) => (UNKNOWN.test(cell) ? '' : cell);
 
@@ -77,10 +78,11 @@ function daysSpokenOf(week: Week, groups: DayGroup[], closings: Closing[]) {
     ...closedDaysOf(closings),
   ]);
   // With lunch on 平日 and dinner every day, a holiday is like a Sunday.
+  // With 平日のみ and nothing else, it is closed like one.
   const isLikeSunday =
-    groups.some(group => group.workdays) &&
-    week.holiday.length > 0 &&
-    isDeepStrictEqual(week.holiday, week[SUNDAY]);
+    groups.some(
+      group => group.workdays && (group.limits || week.holiday.length > 0),
+    ) && isDeepStrictEqual(week.holiday, week[SUNDAY]);
   return isLikeSunday ? spoken.add('holiday') : spoken;
 }
 

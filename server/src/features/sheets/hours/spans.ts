@@ -7,7 +7,6 @@ import {
   toMinutes,
 } from '@cheap-eats/domain';
 import { refuse } from '../problems.ts';
-import { remember } from '../remember.ts';
 
 export const NOON = MINUTES_PER_DAY / 2;
 
@@ -59,13 +58,8 @@ function splitAtNoon(span: Span): Span[] {
 export const tidyTimeSpans = (spans: readonly TimeSpan[]) =>
   toTimeSpans(spans.map(toSpan));
 
-const sharePeriod = remember(
-  (period: OpeningPeriod) => period,
-  ({ day, open, close, lastOrder = '' }) => day + open + close + lastOrder,
-);
-
-export const toPeriods = (day: Weekday, spans: TimeSpan[]) =>
-  spans.map(span => sharePeriod({ day, ...span }));
+export const toPeriods = (day: Weekday, spans: TimeSpan[]): OpeningPeriod[] =>
+  spans.map(span => ({ day, ...span }));
 
 function toTimeSpan({ open, close, lastOrder }: Span): TimeSpan {
   const span: TimeSpan = { open: toClockTime(open), close: toClockTime(close) };

@@ -5,12 +5,17 @@ import { blame, refuse } from '../problems.ts';
 import type { Field } from './fields.ts';
 import type { Layout } from './layout.ts';
 
+export type Cells = readonly unknown[];
+
+/** Unchecked, for headings and remarks. */
+export const plainText = (cell: unknown) => String(cell ?? '').trim();
+
 /** A line of a sheet or a record of a JSON file, read by field. */
 export class Row {
   constructor(
     readonly layout: Layout,
     readonly number: number,
-    readonly cells: readonly unknown[],
+    readonly cells: Cells,
   ) {}
 
   raw(field: Field): unknown {
@@ -23,7 +28,9 @@ export class Row {
   /** The cell with its line breaks, or '' where it is empty. */
   lines(field: Field): string {
     const value = this.raw(field);
-    return value === undefined ? '' : blame(field, () => cellText(value));
+    return value === undefined || value === ''
+      ? ''
+      : blame(field, () => cellText(value));
   }
 
   optional<T>(field: Field, parse: (text: string) => T): T | undefined {

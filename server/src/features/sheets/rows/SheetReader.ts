@@ -1,8 +1,16 @@
 import { limitRows, MAX_TITLE_ROWS } from '../files/limits.ts';
 import { type Problem, refuse } from '../problems.ts';
-import { fieldOf, type Layout, missingFields, planLayout } from './layout.ts';
+import { isAboutHours } from './hoursColumns.ts';
+import {
+  fieldOf,
+  isSummary,
+  type Layout,
+  missingFields,
+  planLayout,
+} from './layout.ts';
 import type { Overrides } from './overrides.ts';
-import { Row } from './Row.ts';
+import { checkTaxRemark, isRemarkOrTotal } from './remarks.ts';
+import { type Cells, plainText, Row } from './Row.ts';
 
 export interface RowSink {
   overrides: Overrides;
@@ -10,16 +18,14 @@ export interface RowSink {
   add(row: Row): void;
 }
 
-type Cells = readonly unknown[];
-
 const FEWEST_HEADINGS = 2;
-
-const asHeading = (cell: unknown) => String(cell ?? '').trim();
+const DITTO: Cells = ['〃', '同上'];
 
 /** Takes a sheet line by line, finds its headings, and hands on the rows below. */
 export class SheetReader {
   private top: Cells[] = [];
   private layout?: Layout;
+  private above: Cells = [];
   private lineNumber = 0;
   private rowCount = 0;
 
@@ -29,9 +35,12 @@ export class SheetReader {
   ) {}
 
   countHeadings(cells: Cells): number {
-    const fields = cells.map(cell =>
-      fieldOf(asHeading(cell), this.sink.overrides),
-    );
+    const fields = cells
+      .map(plainText)
+      .map(
+        text =>
+          fieldOf(text, this.sink.overrides) ?? (isAboutHours(text) && text),
+      );
     return new Set(fields.filter(Boolean)).size;
   }
 
@@ -53,28 +62,44 @@ export class SheetReader {
   private findHeadings(): void {
     const counts = this.top.map(cells => this.countHeadings(cells));
     const best = counts.indexOf(Math.max(FEWEST_HEADINGS, ...counts));
-    const headings = this.top[best]?.map(asHeading);
+    const headings = this.top[best]?.map(plainText);
     if (!headings) return;
 
-    this.layout = planLayout(this.file, headings, this.sink.overrides);
+    const layout = planLayout(this.file, headings, this.sink.overrides);
+    if (isSummary(layout)) return;
+
+    this.layout = layout;
     this.lineNumber = best + 1;
-    const missing = missingFields(this.layout);
+    const missing = missingFields(layout);
     if (missing.length > 0) {
       refuse(
         `the headings in row ${this.lineNumber} (${headings.filter(Boolean).join(', ')}) lack ${missing.join(', ')}: add the column, or use --column "heading=${missing[0]}" or --set ${missing[0]}=value`,
       );
     }
+    this.top.slice(0, best).forEach(cells => checkTaxRemark(cells, layout));
     this.top.slice(best + 1).forEach(cells => this.add(cells));
   }
 
   private addRow(layout: Layout, cells: Cells): void {
     this.lineNumber += 1;
     const isBlankOrHeadings = cells.every((cell, index) => {
-      const text = asHeading(cell);
+      const text = plainText(cell);
       return text === '' || text === layout.headings[index];
     });
     if (isBlankOrHeadings) return;
     limitRows(++this.rowCount);
-    this.sink.add(new Row(layout, this.lineNumber, cells));
+    if (isRemarkOrTotal(cells)) {
+      checkTaxRemark(cells, layout);
+      this.sink.notices.push({
+        file: this.file,
+        row: this.lineNumber,
+        cause: 'skipped: it is a remark or a total',
+      });
+      return;
+    }
+    this.above = cells.map((cell, index) =>
+      DITTO.includes(cell) ? (this.above[index] ?? cell) : cell,
+    );
+    this.sink.add(new Row(layout, this.lineNumber, this.above));
   }
 }

@@ -1,5 +1,6 @@
 import { quote, refuse } from '../problems.ts';
 import { type Field, findField, foldHeading } from './fields.ts';
+import { isAboutHours } from './hoursColumns.ts';
 import type { Overrides } from './overrides.ts';
 
 /** Where a table keeps each field. */
@@ -14,7 +15,6 @@ export interface Layout {
   ignored: string[];
 }
 
-const ABOUT_HOURS = /営業時間|hours|^(?:ラストオーダー|lastorders?|lo)$/;
 const PLACE_FIELDS: Field[] = [
   'id',
   'nameJa',
@@ -43,7 +43,7 @@ export function planLayout(
   headings.forEach((heading, index) => {
     const field = fieldOf(heading, overrides);
     if (field === 'ignore' || heading === '') return;
-    if (!field && ABOUT_HOURS.test(foldHeading(heading))) moreHours.push(index);
+    if (!field && isAboutHours(heading)) moreHours.push(index);
     else if (!field || (!chosen[index] && chosen.includes(field))) {
       ignored.push(heading);
     } else if (columns.has(field)) refuseTwin(field, headings, overrides);
@@ -71,6 +71,12 @@ function refuseTwin(
   );
 }
 
+/** Totals by category, say, have known headings too. */
+export const isSummary = ({ kind, columns }: Layout) =>
+  kind === 'places' &&
+  !PLACE_FIELDS.some(field => columns.has(field)) &&
+  !columns.has('priceCheckedAt');
+
 /** The fields without which no row of the table could be accepted. */
 export function missingFields({ kind, columns, fixedValues }: Layout): Field[] {
   const has = (field: Field) => columns.has(field) || fixedValues.has(field);
@@ -78,9 +84,8 @@ export function missingFields({ kind, columns, fixedValues }: Layout): Field[] {
     has('priceBeforeTax') ? 'priceBeforeTax' : 'priceYen',
     'priceCheckedAt',
   ];
-  const place: Field[] = has('position')
-    ? ['nameJa']
-    : ['nameJa', 'lat', 'lng'];
+  const place: Field[] = has('chain') && has('branch') ? [] : ['nameJa'];
+  if (!has('position')) place.push('lat', 'lng');
   if (!has('chain')) place.push('category', ...price);
   return (kind === 'menus' ? price : place).filter(field => !has(field));
 }

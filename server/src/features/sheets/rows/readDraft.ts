@@ -37,8 +37,8 @@ const findSource = keywordFinder({ menu: 'メニュー' });
 const findFlag = keywordFinder({ yes: 'true 1 はい', no: 'false 0 いいえ' });
 
 export function readDraft(row: Row, read: Readers): Draft {
-  const nameJa = row.required('nameJa', String);
-  const addressText = row.optional('addressText', String) ?? '';
+  const nameJa = readName(row);
+  const addressText = readAddress(row);
   const position = row.optional('position', parsePosition) ?? {
     lat: row.required('lat', parseDegrees),
     lng: row.required('lng', parseDegrees),
@@ -64,6 +64,27 @@ export function readDraft(row: Row, read: Readers): Draft {
     updatedAt: row.optional('updatedAt', read.timestamp),
     sample: row.optional('sample', parseFlag) || undefined,
   };
+}
+
+/** A branch's own name, such as 天神店, follows that of its shop or chain. */
+function readName(row: Row): string {
+  const branch = row.optional('branch', String);
+  if (!branch) return row.required('nameJa', String);
+
+  const shop = row.optional('nameJa', String) ?? row.required('chain', String);
+  if (shop.includes(branch)) return shop;
+  return branch.includes(shop) ? branch : `${shop} ${branch}`;
+}
+
+/** In one cell, or in parts from the prefecture down to the building. */
+function readAddress(row: Row): string {
+  const address =
+    row.optional('addressText', String) ??
+    row.optional(
+      'street',
+      street => row.lines('prefecture') + row.lines('cityId') + street,
+    );
+  return [address, row.optional('building', String)].join(' ').trim();
 }
 
 function checkFromMenu(source: string): void {

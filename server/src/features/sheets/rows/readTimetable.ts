@@ -12,6 +12,7 @@ import { tidyTimeSpans, toPeriods } from '../hours/spans.ts';
 import { blame, refuse } from '../problems.ts';
 import { withoutGaps } from '../withoutGaps.ts';
 import type { Field } from './fields.ts';
+import { joinHours } from './hoursColumns.ts';
 import type { Row } from './Row.ts';
 
 export type Timetable = Schedule & { mealTimes: MealTime[] };
@@ -24,6 +25,9 @@ const LIST_FIELDS = [
 ] as const;
 const FIELDS: Field[] = [
   ...LIST_FIELDS,
+  'openDays',
+  'opens',
+  'closes',
   'closedDays',
   'hoursNote',
   'hoursNoteEn',
@@ -32,7 +36,13 @@ const FIELDS: Field[] = [
 
 /** Equal for rows that give the same timetable. */
 export const timetableKey = (row: Row) =>
-  JSON.stringify([FIELDS.map(field => row.raw(field) ?? ''), moreHours(row)]);
+  JSON.stringify([
+    FIELDS.map(field => row.raw(field) ?? ''),
+    row.layout.moreHours.map(index => [
+      row.layout.headings[index],
+      row.cells[index],
+    ]),
+  ]);
 
 export function readTimetable(row: Row): Timetable {
   const isListed = LIST_FIELDS.some(field => Array.isArray(row.raw(field)));
@@ -44,26 +54,9 @@ export function readTimetable(row: Row): Timetable {
   });
 }
 
-const under = (heading: string | undefined, text: string) =>
-  text ? `※${heading} ${text}` : '';
-
-const moreHours = ({ layout, cells }: Row) =>
-  layout.moreHours.map(index =>
-    under(
-      layout.headings[index],
-      blame('hours', () => cellText(cells[index])),
-    ),
-  );
-
 function readTyped(row: Row): Schedule {
-  const hours = [
-    row.lines('hours'),
-    ...moreHours(row),
-    under('holidays', row.lines('holidayHours')),
-    under('holiday eves', row.lines('holidayEveHours')),
-  ];
   const closed = [row.lines('closedDays'), row.lines('closures')];
-  return parseSchedule(hours.join('\n').trim(), closed.join('\n').trim());
+  return parseSchedule(joinHours(row), closed.join('\n').trim());
 }
 
 function readListed(row: Row): Schedule {

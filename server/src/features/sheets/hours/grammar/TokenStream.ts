@@ -12,7 +12,8 @@ export class TokenStream {
   private readonly tokens: Token[];
 
   constructor(typed: string, vocabulary = HOURS_VOCABULARY) {
-    this.cell = usualWidth(typed);
+    // In its usual width, ①7:00 would be 17:00.
+    this.cell = usualWidth(typed.replace(/[①-⑨]/g, ' '));
     this.tokens = tokenize(this.cell, vocabulary);
   }
 
@@ -27,6 +28,10 @@ export class TokenStream {
   /** Whether the token before this one is of one of these kinds. */
   follows(...kinds: Kind[]): boolean {
     return kinds.some(kind => this.peek(-1)?.kind === kind);
+  }
+
+  has(kind: Kind): boolean {
+    return this.tokens.some(token => token.kind === kind);
   }
 
   peek(ahead = 0): Token | undefined {

@@ -1,10 +1,8 @@
 import { quote, refuse } from '../../problems.ts';
-import type { DaysPhrase, Phrase } from './parsePhrases.ts';
+import { type DaysPhrase, isMark, type Phrase } from './parsePhrases.ts';
 
 type Days = DaysPhrase & Phrase;
 
-const isMark = ({ kind }: Phrase) =>
-  ['(', ')', 'break', 'aside'].includes(kind);
 const isDays = (phrase: Phrase): phrase is Days => phrase.kind === 'days';
 const isSpan = ({ kind }: Phrase) => kind === 'span';
 

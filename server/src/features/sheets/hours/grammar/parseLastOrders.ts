@@ -4,14 +4,14 @@ import type { TokenStream } from './TokenStream.ts';
 
 /**
  * A run of last orders in any wording: "L.O.21:30", "21:30 LO",
- * "料理L.O. 22:00 ドリンクL.O. 22:30", "LO 閉店30分前". Those for drinks are passed over.
+ * "料理L.O. 22:00 ドリンクL.O. 22:30", "LO 閉店30分前". Those for food come first.
  */
 export function parseLastOrders(tokens: TokenStream): Timing | undefined {
   // A lone time in brackets after the hours is a last order too.
   let announced = tokens.follows('(') && tokens.sees('time', ')');
   let forDrinks = false;
-  let found = false;
-  const times: Time[] = [];
+  const food: Time[] = [];
+  const drinks: Time[] = [];
 
   while (!tokens.done) {
     if (tokens.take('lastOrder')) announced = true;
@@ -19,16 +19,19 @@ export function parseLastOrders(tokens: TokenStream): Timing | undefined {
     else if (tokens.take('drink')) forDrinks = true;
     else if (tokens.sees('time') && !tokens.sees('time', 'to')) {
       const time = parseTime(tokens);
-      if (time && !forDrinks && !takeDrinksRemark(tokens)) times.push(time);
+      const times = forDrinks || takeDrinksRemark(tokens) ? drinks : food;
+      if (time) times.push(time);
       tokens.take('until');
-      found = true;
     } else if (!announced || !tokens.take('and')) break;
   }
   if (!announced) return undefined;
-  if (found) return { kind: 'lastOrder', times };
+  if (food.length > 0) return { kind: 'lastOrder', times: food };
+  if (drinks.length > 0) {
+    return { kind: 'lastOrder', times: drinks, forDrinks: true };
+  }
 
   const beforeClose = tokens.take('beforeClose');
-  if (beforeClose && forDrinks) return { kind: 'lastOrder', times };
+  if (beforeClose && forDrinks) return { kind: 'lastOrder', times: [] };
   return beforeClose && { kind: 'beforeClose', minutes: beforeClose.minutes };
 }
 

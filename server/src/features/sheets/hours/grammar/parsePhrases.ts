@@ -11,7 +11,8 @@ import {
 } from './parseTimes.ts';
 import { TokenStream } from './TokenStream.ts';
 
-const MARKS = ['(', ')', 'break', 'aside', 'otherDays'] as const;
+const MARKS = ['(', ')', 'break', 'aside'] as const;
+const LONE_WORDS = [...MARKS, 'otherDays', 'nonstop'] as const;
 
 export interface DaysPhrase extends DaySelection {
   kind: 'days';
@@ -26,9 +27,11 @@ type Content =
   | DaysPhrase
   | { kind: 'meal'; meal: Meal }
   | { kind: 'closed'; closings: Closing[] }
-  | { kind: (typeof MARKS)[number] };
+  | { kind: (typeof MARKS)[number] | 'otherDays' };
 
 export type Phrase = Content & { text: string };
+
+export const isMark = ({ kind }: Phrase) => MARKS.some(mark => mark === kind);
 
 /** Splits an hours cell into phrases. What governs what is settled later. */
 export function parsePhrases(cell: string): Phrase[] {
@@ -38,14 +41,39 @@ export function parsePhrases(cell: string): Phrase[] {
     tokens.skip('and', 'open');
     if (tokens.done) return phrases;
     const start = tokens.position;
+    if (tokens.sees('takeaway')) {
+      skipTakeaway(tokens, phrases);
+      continue;
+    }
     const content = parseContent(tokens) ?? tokens.fail(start);
-    phrases.push({ text: tokens.textSince(start), ...content });
+    const phrase = { text: tokens.textSince(start), ...content };
+    if (phrase.kind === 'days' && awaitsDays(phrases.at(-1))) {
+      phrases.splice(-1, 0, phrase);
+    } else phrases.push(phrase);
   }
 }
 
+/** As in "until 21:00 on Sundays". */
+const awaitsDays = (phrase?: Phrase) =>
+  (phrase?.kind === 'opens' || phrase?.kind === 'closes') &&
+  / on$/i.test(phrase.text);
+
+/** Takeaway hours that trail those of the tables say nothing of when one can sit down. */
+function skipTakeaway(tokens: TokenStream, before: Phrase[]): void {
+  const start = tokens.position;
+  const previous = before.findLast(phrase => !isMark(phrase))?.kind;
+  tokens.skip('takeaway', 'and');
+  const hours = tokens.attempt(parseSpan) ?? parseOneEnd(tokens);
+  tokens.skip('open');
+  const trails =
+    (previous === 'span' || previous === 'lastOrder') &&
+    (tokens.done || tokens.sees(')'));
+  if (!hours || !trails) tokens.fail(start);
+}
+
 function parseContent(tokens: TokenStream): Content | undefined {
-  const mark = MARKS.find(kind => tokens.take(kind));
-  if (mark) return { kind: mark };
+  const lone = LONE_WORDS.find(kind => tokens.take(kind));
+  if (lone) return { kind: lone };
 
   const timing =
     tokens.attempt(parsePause) ??

@@ -11,6 +11,7 @@ import type { Timing } from './parseTimes.ts';
 export interface DayGroup extends DaySelection {
   text: string;
   spans: Span[];
+  limits?: boolean;
   adds?: boolean;
 }
 

@@ -10,15 +10,18 @@ export interface Sitting extends TypedSpan {
   meal?: Meal;
 }
 
+const EARLIEST_DINNER = 16 * 60;
+
 /** OpenStreetMap's later rules replace earlier ones, but its mappers often mean to add. */
 const OSM_DAY = /\b(?:Mo|Tu|We|Th|Fr|Sa|Su)\b/;
 
 /** Puts a span into a day: beside the hours that it has, or in place of some. */
 export function addSpan(
   day: Sitting[],
-  span: TypedSpan,
+  typed: TypedSpan,
   rule: Rule,
 ): Sitting[] {
+  const span = meansEvening(typed, day, rule) ? afterNoon(typed) : typed;
   const sitting = {
     group: rule.group,
     meal: rule.meal,
@@ -45,6 +48,29 @@ export function addSpan(
   }
   return [...kept, sitting];
 }
+
+/** A morning that is written after later hours of the same days. */
+const isOutOfOrder = (span: TypedSpan, earlier: Sitting, rule: Rule) =>
+  span.lacksHalf &&
+  !rule.meal &&
+  earlier.group === rule.group &&
+  earlier.open > span.open;
+
+/** As in 夜5時〜9時, and in the second half of 午前11時〜午後2時、5時〜9時. */
+const meansEvening = (span: TypedSpan, day: Sitting[], rule: Rule) =>
+  span.lacksHalf &&
+  span.close <= NOON &&
+  ((rule.fresh.meal &&
+    rule.meal === 'dinner' &&
+    span.open >= EARLIEST_DINNER - NOON) ||
+    day.some(other => other.twelveHour && isOutOfOrder(span, other, rule)));
+
+const afterNoon = ({ open, close, lastOrder }: TypedSpan): TypedSpan => ({
+  open: open + NOON,
+  close: close + NOON,
+  lastOrder: lastOrder && lastOrder + NOON,
+  twelveHour: true,
+});
 
 function replacedBy(
   sitting: Sitting,
@@ -95,7 +121,7 @@ const isSameMeal = (other: Sitting, sitting: Sitting) =>
 const runsAllNight = ({ open, close }: Sitting) =>
   open <= NOON + 30 && close > 2 * NOON;
 
-/** As in 昼 11:30-2:00 and 夜 5:00-10:00, which would read as all night and early morning. */
+/** As in 昼 11:30-2:00 and "11:00-14:00, 5:00-9:00", which would read as all night and early morning. */
 function isOnTwelveHourClock(
   sitting: Sitting,
   earlier: Sitting[],
@@ -108,8 +134,6 @@ function isOnTwelveHourClock(
     return endsByNoon || sitting.open < 10 * 60;
   }
   return (
-    endsByNoon &&
-    !rule.meal &&
-    earlier.some(other => runsAllNight(other) && other.open > sitting.open)
+    endsByNoon && earlier.some(other => isOutOfOrder(sitting, other, rule))
   );
 }

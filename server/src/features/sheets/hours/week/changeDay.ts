@@ -20,6 +20,8 @@ export function changeDay(
       return addSpan(day, timing.span, rule);
     case 'pause':
       return cutOut(day, timing.span);
+    case 'nonstop':
+      return joinUp(day);
     case 'opens':
     case 'closes':
       if (isMenuRemark(day, rule)) {
@@ -30,7 +32,7 @@ export function changeDay(
         (timing.kind === 'opens' ? openAt : closeAt)(day, timing.time, rule)
       );
     case 'lastOrder':
-      return setLastOrders(day, timing.times, rule);
+      return setLastOrders(day, timing, rule);
     case 'beforeClose':
       return stopOrdersEarly(day, timing.minutes, nextDay);
   }
@@ -54,7 +56,7 @@ function minuteIn(sitting: Sitting, time: Time): number | undefined {
 
 function setLastOrders(
   day: Sitting[],
-  times: Time[],
+  { times, forDrinks }: { times: Time[]; forDrinks?: boolean },
   rule: Rule,
 ): Sitting[] | undefined {
   const targets = times.map(time =>
@@ -68,7 +70,8 @@ function setLastOrders(
         (targets[index] === sitting && minuteIn(sitting, time)) || [],
     );
     if (minutes.length === 0) return sitting;
-    if (!rule.fresh.days && sitting.lastOrder) minutes.push(sitting.lastOrder);
+    const replaces = rule.fresh.days && !forDrinks;
+    if (!replaces && sitting.lastOrder) minutes.push(sitting.lastOrder);
     const lastOrder = Math.min(...minutes);
     const endsMenuOnly =
       isMenuRemark(day, rule) && sitting.close - lastOrder > LONGEST_WIND_DOWN;
@@ -147,6 +150,11 @@ function openAt(day: Sitting[], time: Time, rule: Rule): Sitting[] | undefined {
       ? []
       : sitting;
   });
+}
+
+function joinUp(day: Sitting[]): Sitting[] | undefined {
+  const [last] = day.toSorted((a, b) => b.close - a.close);
+  return last && [{ ...last, open: Math.min(...day.map(({ open }) => open)) }];
 }
 
 function cutOut(day: Sitting[], pause: Span): Sitting[] | undefined {

@@ -53,16 +53,20 @@ export const DAY_WORDS = [
     days: [1, 2, 3, 4, 5],
     workdays: true,
   }),
+  word('M-F', { kind: 'days', days: [1, 2, 3, 4, 5] }),
   word(/週末|weekends?/, { kind: 'days', days: [SATURDAY, SUNDAY] }),
   word(/毎日|全日|全曜日|daily|every ?day|7 days(?: a week)?/, {
     kind: 'days',
     days: WEEKDAYS,
     daily: true,
   }),
-  word(/祝祭?日?|祝休日|祭日|(?:public |national )?hol(?:iday)?s?|PH/, {
-    kind: 'days',
-    days: ['holiday'],
-  }),
+  word(
+    /(?:国民の)?祝祭?日?|祝休日|祭日|(?:public |national )?hol(?:iday)?s?|PH/,
+    {
+      kind: 'days',
+      days: ['holiday'],
+    },
+  ),
   word(
     /[祝休]前日?|祝祭?日の?前日?|(?:public )?holiday eves?|(?:days? before|eves? of) (?:a )?(?:public |national )?holidays?/,
     {

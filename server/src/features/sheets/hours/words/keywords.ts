@@ -2,6 +2,9 @@ import { type Keyword, type Meal, word } from './tokens.ts';
 
 export const DASH = '[-~〜〰∼‐‑‒–—―−ー─━→⇒]';
 
+const TAKEAWAY =
+  '(?:テイクアウト|お?持ち?帰り|ドライブスルー|デリバリー|take-?(?:away|out)|drive-thru)';
+
 const KEYWORDS: [Keyword, string | RegExp][] = [
   ['(', /\(/],
   [')', /\)/],
@@ -13,7 +16,7 @@ const KEYWORDS: [Keyword, string | RegExp][] = [
   ['aside', /[※*]|ただし|但し|なお|備考|but/],
   ['from', /from|after|opens? at|開店|オープン/],
   ['to', `${DASH}+|から|より|以降|to|till?|until|thru|through|closes at`],
-  ['until', /まで|迄|閉店/],
+  ['until', /まで|迄|(?<!まで)閉店|close(?=[:\s]*(?:\d|\)|$))/],
   ['only', /のみ|限定|だけ|only/],
   ['except', /except(?: for)?|excluding|excl\.?/],
   ['excepted', /以外|[をは]?(?:除く|のぞく|除き)/],
@@ -29,27 +32,38 @@ const KEYWORDS: [Keyword, string | RegExp][] = [
   ],
   [
     'neverClosed',
-    /(?:年中|365日)?無休|365日(?:営業)?|(?:特に)?(?:なし|無し?)|ありません|none|never|no(?: (?:regular |fixed )?(?:holidays|clos(?:ed|ing) days))?|(?:open )?(?:all year(?: round)?|year-round)/,
+    /(?:年中|365日|基本的?に?|原則)?無休|365日(?:営業)?|(?:特に)?(?:なし|無し?)|ありません|none|never|no(?: (?:regular |fixed )?(?:holidays|clos(?:ed|ing) days))?|(?:open )?(?:all year(?: round)?|year-round)/,
   ],
   [
     'pause',
-    /(?:昼|中)?休憩(?:時間)?(?:あり)?|[昼中]休み|準備中|(?:店内)?清掃(?:作業|時間)?(?:のため|の為)?(?:一時)?(?:休業|閉店)?|break/,
+    /(?:昼|中)?休憩(?:時間)?(?:あり)?|[昼中]休み|準備中|(?<=まで)閉店|(?:店内)?清掃(?:作業|時間)?(?:のため|の為)?(?:一時)?(?:休業|閉店)?|break/,
   ],
   [
     'lastOrder',
-    /L\.?\s?\/?O\.?|O\.?S\.?|ラスト・?オーダー?|オーダーストップ|最終(?:入店|受付|注文|オーダー)(?:時間)?|last (?:orders?|entry|call)/,
+    /L\.?\s?\/?O\.?|O\.?S\.?|ラスト・?オーダー?|オーダーストップ|最終(?:入店|受付|注文|オーダー)(?:時間)?|ご?(?:入店|注文)(?=は)|last (?:orders?|entry|call)/,
   ],
   // Listing sites add these tags, which repeat what the hours say.
   [
     'filler',
-    /(?:(?:ランチ|朝食|日曜|始発まで)営業|夜1[02]時以降入店可)(?=、|\s*$|\s+定休)|店内(?:飲食)?(?=[:\s]*\d)/,
+    /(?:(?:ランチ|朝食|日曜|始発まで)営業|夜1[02]時以降入店可)(?=、|\s*$|\s+定休)/,
   ],
+  // They also list the day after a holiday among the ordinary days.
+  ['filler', /・祝後日(?<=(?:[月火水木金]・){3}[土日祝前・]*祝後日)/],
+  ['filler', /(?:店内(?:飲食)?|イートイン|第?[1-3一二三]部)(?=[:\s\]】]*\d)/],
+  ['filler', /(?:(?:GW|お盆|年末年始|祝日)[・、]?){1,4}も休まず営業!?/],
+  ['takeaway', TAKEAWAY],
+  ['pause', `${TAKEAWAY}(?:のみ| only)`],
+  [
+    'nonstop',
+    /(?:通し(?:営業)?|(?:中休み|休憩)(?:なし|無し))(?<=[土日曜祝]は?.{2,5})(?=\)|$)/,
+  ],
+  ['filler', /通し(?:営業)?|(?:中休み|休憩)(?:なし|無し)/],
   ['particle', /は|の|on/],
   ['food', /お?料理|お?食事|フード|food|F(?=\s*[.:]?\s*(?:\d|L\.?O))\.?/],
   ['drink', /ドリンク|お?飲み?物|drinks?|D(?=\s*[.:]?\s*(?:\d|L\.?O))\.?/],
   [
     'filler',
-    /[^\S\r\n]+|[:=[\]【】<>〈〉《》〔〕「」■□●○◆◇▼▽★☆◎]|\.\.\.|です|通し(?:営業)?|通常|at|the/,
+    /[^\S\r\n]+|[:=[\]【】<>〈〉《》〔〕「」■□●○◆◇▼▽★☆◎"]|\.\.\.|です|と?なります|翌年|通常|at|the/,
   ],
 ];
 

@@ -1,11 +1,13 @@
 import { DASH } from './keywords.ts';
 import { type Time, word } from './tokens.ts';
 
-const NEXT_DAY = '(?<next>翌[日朝]?\\s*)?';
+const NEXT_DAY = '(?<next>(?:翌[日朝]?|\\(翌日?\\))\\s*)?';
 // 夜 says "p.m." only at the end of a range; before one it labels dinner.
 const PREFIX = `(?:(?<prefix>午前|午後|[ap]\\.?m\\.?|(?<=(?:${DASH}|から)\\s*翌?)(?:深夜|夜中|早?朝|昼|夕方|夜))\\s*)?`;
+// Listing sites run two spans together, as in 11:00~15:0017:00~22:00.
+const END_OF_DIGITS = '(?:(?!\\d)|(?<=:\\d\\d)(?=\\d\\d:\\d\\d))';
 const DIGITS =
-  '(?<hour>\\d\\d?)(?<rest>\\s?:\\s?(?<colon>\\d\\d)(?::00)?|\\.(?<dot>[0-5][05])|時(?!間)(?:(?<kanji>\\d\\d?)(?:分|(?![\\d時:]))|(?<halfPast>半))?)?(?!\\d)';
+  '(?<hour>\\d\\d?)(?<rest>\\s?(?::|;(?=[03]0(?!:)))\\s?(?<colon>\\d\\d)(?::00)?|\\.(?<dot>[0-5][05])|時(?!間)(?:(?<kanji>\\d\\d?)(?:分|(?![\\d時:]))|(?<halfPast>半))?)?';
 const SUFFIX =
   '(?:\\s*(?<suffix>[ap])\\.?m\\.?(?!\\d))?(?<after>\\s*\\(?(?:the )?next day\\)?|\\(翌日?\\))?';
 
@@ -18,7 +20,7 @@ function halfOf(prefix: string, hour: number): Time['half'] {
 }
 
 export const TIME_WORDS = [
-  word(NEXT_DAY + PREFIX + DIGITS + SUFFIX, groups => {
+  word(NEXT_DAY + PREFIX + DIGITS + END_OF_DIGITS + SUFFIX, groups => {
     const { prefix, suffix, rest, colon, dot, kanji, halfPast } = groups;
     const hour = Number(groups.hour);
     const marker = prefix ?? suffix;
@@ -32,6 +34,12 @@ export const TIME_WORDS = [
       style: prefix ? 'prefixed' : (rest ?? suffix) ? plainStyle : 'bare',
     };
   }),
+  word(/(?<hour>[0-2]\d)(?<minute>[03]0|[14]5)(?!\d)/, ({ hour, minute }) => ({
+    kind: 'time',
+    hour: Number(hour),
+    minute: Number(minute),
+    style: 'padded',
+  })),
   word(/正午|(?:12\s*)?noon|midday/, {
     kind: 'time',
     hour: 12,

@@ -58,11 +58,16 @@ function longestWord(
   { words, survey }: Vocabulary,
 ): Token | undefined {
   survey.lastIndex = start;
-  const matches = survey.exec(cell) ?? [''];
-  const text = matches.reduce((best, match = '') =>
-    match.length > best.length ? match : best,
-  );
-  const word = words[matches.indexOf(text) - 1];
+  const matches = survey.exec(cell) ?? [];
+  let text = '';
+  let word: Word | undefined;
+  for (let index = 1; index < matches.length; index++) {
+    const match = matches[index];
+    if (match !== undefined && match.length > text.length) {
+      text = match;
+      word = words[index - 1];
+    }
+  }
   if (!word) return undefined;
 
   word.pattern.lastIndex = start;

@@ -38,6 +38,8 @@ export type Keyword =
   | 'closed'
   | 'neverClosed'
   | 'pause'
+  | 'nonstop'
+  | 'takeaway'
   | 'lastOrder'
   | 'food'
   | 'drink'
