@@ -26,7 +26,7 @@ export const places = {
   curry: makeRestaurant({ id: 'curry', nameEn: 'Curry Ni' }),
   udon: makeRestaurant({ id: 'udon', nameEn: 'Udon San', cityId: 'osaka' }),
 };
-export type PlaceId = keyof typeof places;
+type PlaceId = keyof typeof places;
 
 export const lunch = { eatenOn: '2027-01-07', pricePaidYen: 780, note: '' };
 

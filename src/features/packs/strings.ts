@@ -105,8 +105,8 @@ const ja: typeof en = {
     body: '接続を確認して、もう一度お試しください。',
   },
   status: {
-    available_one: '{{size}} · {{places}}件',
-    available_other: '{{size}} · {{places}}件',
+    available_one: '{{size}} · {{places}}軒',
+    available_other: '{{size}} · {{places}}軒',
     unpublished: 'まだお店がありません',
     queued: '{{size}} · 待機中',
     waitingForWifi: '{{size}} · Wi-Fi接続待ち',

@@ -62,7 +62,7 @@ function selectDueFolder(state: RootState) {
  * at a time, so cancelling and deleting are plain actions that cannot race it.
  */
 export function startInstaller(runtime: Runtime) {
-  const { store, services, watch } = runtime;
+  const { store, watch } = runtime;
   let attempt: AbortController | undefined;
   let isWorking = false;
   let isBehind = false;
