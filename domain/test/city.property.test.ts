@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { pinsInView } from '../src/index.ts';
+import { makeRestaurant } from '../../test/support/restaurants.ts';
+import { DEFAULT_FILTERS, pinsInView } from '../src/index.ts';
 import * as any from './arbitraries.ts';
 import { cityOf, columnsOf, idsFound, rowsFound } from './cities.ts';
 import { matchingIds } from './referenceMeals.ts';
@@ -73,5 +74,28 @@ it('puts each match under one pin, which is the cheapest of its group', () => {
         expect(priceYen).toBe(Math.min(...prices));
       }
     }),
+  );
+});
+
+it('keeps the exact order of places centimetres apart, seen from anywhere', () => {
+  const step = fc.integer({ min: -40, max: 40 });
+  const near = fc.tuple(step, step).map(([north, east]) => ({
+    lat: 35.68 + north / 1e7,
+    lng: 139.76 + east / 1e7,
+  }));
+  const antipode = fc.constant({ lat: -35.68, lng: -40.24 });
+  const origins = fc.oneof(near, any.origin, antipode);
+  fc.assert(
+    fc.property(
+      fc.array(near, { minLength: 40 }),
+      origins,
+      (points, origin) => {
+        const places = points.map(point => makeRestaurant(point));
+        const query = { filters: DEFAULT_FILTERS, origin, now: 0 };
+        expect(idsFound(cityOf(places), query)).toEqual(
+          matchingIds(places, query),
+        );
+      },
+    ),
   );
 });

@@ -14,14 +14,14 @@ export interface MealQuery {
 }
 
 /** The instant at which the filters want to be served, or null for any time. */
-export function servingInstant({ openAt, openNow }: FilterState, now: number) {
+function servingInstant({ openAt, openNow }: FilterState, now: number) {
   if (openAt) {
     return instantInJapan(openAt.date, openAt.time);
   }
   return openNow ? now : null;
 }
 
-/** The rows that match, sorted. Places that tie in every way go in id order. */
+/** The rows that match, sorted, with full ties in id order. Shared: do not change it. */
 export function findMeals(
   { columns }: CityIndex,
   { filters, origin, now, text }: MealQuery,

@@ -4,54 +4,68 @@ import { positionAt } from './columns/decode.ts';
 import type { CityTables } from './columns/parse.ts';
 import { rememberLast } from './rememberLast.ts';
 
+/**
+ * A key is this plus 1 minus the cosine of the angle to the origin. The floor
+ * keeps a 32-bit key's steps coarser than the error in that cosine, so keys
+ * that are two steps apart are certainly in the right order.
+ */
+const LEAST_KEY = 1e-7;
+
+// Plain arrays: with no JIT they are quicker to read than typed ones.
 const globePoints = rememberLast((city: CityTables) => {
-  const xs = new Float64Array(city.size);
-  const ys = new Float64Array(city.size);
-  const zs = new Float64Array(city.size);
-  for (let row = 0; row < city.size; row++) {
-    const { x, y, z } = onGlobe(positionAt(city, row));
-    xs[row] = x;
-    ys[row] = y;
-    zs[row] = z;
+  const points = city.places.id.map((_, row) => onGlobe(positionAt(city, row)));
+  return {
+    xs: points.map(point => point.x),
+    ys: points.map(point => point.y),
+    zs: points.map(point => point.z),
+  };
+});
+
+/** Each row, followed by room for its key. */
+const blankPairs = rememberLast(({ size }: CityTables) => {
+  const pairs = new Int32Array(size * 2);
+  for (let row = 0; row < size; row++) {
+    pairs[row * 2] = row;
   }
-  return { xs, ys, zs };
+  return pairs;
 });
 
 /**
- * Pairs of a row and its rounded distance, nearest first. Read as one 64-bit
- * number, a pair has its distance in the high half (phones are little-endian),
- * so the built-in sort needs no comparator, which would cost ten times as much.
+ * Pairs of a row and its key, nearest first. Read as one 64-bit number, a pair
+ * has its key in the high half (phones are little-endian), so the built-in
+ * sort needs no comparator, which would cost ten times as much.
  */
 function sortedPairs(city: CityTables, origin: LatLng): Int32Array {
   const { xs, ys, zs } = globePoints(city);
   const { x, y, z } = onGlobe(origin);
-  const keys = new Float64Array(city.size);
-  const pairs = new Int32Array(keys.buffer);
-  const asFloats = new Float32Array(keys.buffer);
-  for (let row = 0, half = 0, size = city.size; row < size; row++) {
-    const dx = xs[row]! - x;
-    const dy = ys[row]! - y;
-    const dz = zs[row]! - z;
-    pairs[half++] = row;
-    asFloats[half++] = dx * dx + dy * dy + dz * dz;
+  const top = 1 + LEAST_KEY;
+  const pairs = blankPairs(city).slice();
+  const keys = new Float32Array(pairs.buffer).subarray(1);
+  for (let row = 0, size = city.size; row < size; row++) {
+    keys[row * 2] = top - xs[row]! * x - ys[row]! * y - zs[row]! * z;
   }
-  keys.sort();
+  new Float64Array(pairs.buffer).sort();
   return pairs;
 }
 
-/** The rows of sorted pairs. Those that the rounding left level go by `compare`. */
+/** The rows of sorted pairs. Those whose keys are too close to call go by `compare`. */
 function rowsOf(pairs: Int32Array, compare: (a: number, b: number) => number) {
   const size = pairs.length / 2;
   const rows = new Uint32Array(size);
-  for (let i = 0, half = 0; i < size; i++, half += 2) {
-    rows[i] = pairs[half]!;
-    if (pairs[half + 1] === pairs[half + 3]) {
-      const first = i;
-      for (; pairs[half + 1] === pairs[half + 3]; half += 2) {
-        rows[++i] = pairs[half + 2]!;
-      }
-      rows.subarray(first, i + 1).sort(compare);
+  const steps = pairs.subarray(1);
+  const closeRuns = new Map<number, number>();
+  for (let i = 0, first = 0, previous = 0; i < size; i++) {
+    rows[i] = pairs[i * 2]!;
+    const step = steps[i * 2]!;
+    if (step - 1 > previous) {
+      first = i;
+    } else {
+      closeRuns.set(first, i + 1);
     }
+    previous = step;
+  }
+  for (const [first, end] of closeRuns) {
+    rows.subarray(first, end).sort(compare);
   }
   return rows;
 }

@@ -2,12 +2,13 @@ import { foldSpoken, foldWritten } from '../text/fold.ts';
 import { FOOD_WORDS } from '../text/foodWords.ts';
 import { searchWords } from '../text/searchWords.ts';
 import { markTexts, toTextList } from '../text/textList.ts';
+import type { Integers } from './columns/cells.ts';
 import type { CityTables } from './columns/parse.ts';
 import { rememberLast } from './rememberLast.ts';
 
 /** Folded on the first search, so that opening a city does not pay for it. */
-const searchedTexts = rememberLast(({ places }: CityTables) => {
-  const { category, chain, dishJa, dishEn } = places;
+const searchedTexts = rememberLast(({ places, offers }: CityTables) => {
+  const { category, chain, dishJa, dishEn } = offers;
   const foods = category.values.map(value => FOOD_WORDS[value]);
   return {
     own: [
@@ -25,27 +26,42 @@ const searchedTexts = rememberLast(({ places }: CityTables) => {
   };
 });
 
-/** For each row, 1 if any of its texts holds any of the spellings. */
-function markRows(city: CityTables, spellings: string[]): Uint8Array {
-  const { own, shared } = searchedTexts(city);
-  const rowMarks = new Uint8Array(city.size);
-  for (const texts of own) {
-    markTexts(texts, spellings, rowMarks);
+/** Marks each row whose code is marked. */
+function passMarksOn(from: Uint8Array, codes: Integers, to: Uint8Array) {
+  if (!from.includes(1)) {
+    return;
   }
-  for (const { texts, codes } of shared) {
+  for (let row = 0, size = codes.length; row < size; row++) {
+    if (from[codes[row]!]) {
+      to[row] = 1;
+    }
+  }
+}
+
+function markOffers(city: CityTables, spellings: string[]): Uint8Array {
+  const offerMarks = new Uint8Array(city.offers.category.codes.length);
+  for (const { texts, codes } of searchedTexts(city).shared) {
     const valueMarks = new Uint8Array(texts.ends.length);
     markTexts(texts, spellings, valueMarks);
-    if (!valueMarks.includes(1)) {
-      continue;
-    }
-    for (let row = 0, size = codes.length; row < size; row++) {
-      if (valueMarks[codes[row]!]) {
-        rowMarks[row] = 1;
-      }
-    }
+    passMarksOn(valueMarks, codes, offerMarks);
   }
+  return offerMarks;
+}
+
+/** For each row, 1 if any of its texts holds any of the spellings. */
+function markRows(city: CityTables, spellings: string[]): Uint8Array {
+  const rowMarks = new Uint8Array(city.size);
+  for (const texts of searchedTexts(city).own) {
+    markTexts(texts, spellings, rowMarks);
+  }
+  passMarksOn(markOffers(city, spellings), city.places.offer, rowMarks);
   return rowMarks;
 }
+
+/** Remembered, because a search outlasts many steps, minutes and filters. */
+const marksByWord = rememberLast((city: CityTables, query: string) =>
+  searchWords(query).map(spellings => markRows(city, spellings)),
+);
 
 function keepMarked(rows: Uint32Array, marks: Uint8Array): Uint32Array {
   const kept = new Uint32Array(rows.length);
@@ -64,9 +80,4 @@ export const searchRows = (
   city: CityTables,
   rows: Uint32Array,
   query: string,
-) =>
-  searchWords(query).reduce(
-    (kept, spellings) =>
-      kept.length > 0 ? keepMarked(kept, markRows(city, spellings)) : kept,
-    rows,
-  );
+) => marksByWord(city, query).reduce(keepMarked, rows);

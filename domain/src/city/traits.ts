@@ -1,9 +1,15 @@
 /* eslint-disable no-bitwise -- A place's traits are bits, so that one test applies every filter. */
 import { addSurcharge, surchargeAt } from '../hours/prices.ts';
-import { BUDGETS, CATEGORIES, MEAL_TIMES } from '../records/index.ts';
+import {
+  BUDGETS,
+  CATEGORIES,
+  MAX_PRICE_YEN,
+  MEAL_TIMES,
+} from '../records/index.ts';
 import type { FilterState, MealTime } from '../records/index.ts';
 import { japanMoment } from '../time/index.ts';
 import type { CityTables } from './columns/parse.ts';
+import { mapShared } from './columns/shared.ts';
 import { rememberLast } from './rememberLast.ts';
 import { schedulesServing } from './serving.ts';
 
@@ -19,6 +25,9 @@ const bitsOf = (traits: typeof TRAITS) =>
   traits.reduce((bits, trait) => bits | (1 << TRAITS.indexOf(trait)), 0);
 
 const NOT_ON_OFFER = bitsOf(['not on offer']);
+
+/** Only the time of day brings these: a surcharge can pass the top budget. */
+const NEVER_WANTED = NOT_ON_OFFER | bitsOf([`over ${MAX_PRICE_YEN}`]);
 
 const mealBits = (served: readonly MealTime[]) =>
   bitsOf(
@@ -39,34 +48,34 @@ function priceBits(priceYen: number): number {
   return bits;
 }
 
-const lastingTraits = rememberLast(({ size, places }: CityTables) => {
-  const { category, mealTimes, priceCondition, priceYen } = places;
-  const ofCategory = category.values.map(value => bitsOf([value]));
-  const ofHours = mealTimes.values.map(mealBits);
-  const ofCondition = priceCondition.values.map(condition =>
+const lastingTraits = rememberLast((city: CityTables) => {
+  const { offer, schedule, priceYen } = city.places;
+  const ofCategory = mapShared(city.offers.category, value => bitsOf([value]));
+  const ofCondition = mapShared(city.offers.priceCondition, condition =>
     mealBits(condition?.meals ?? MEAL_TIMES),
   );
-  const traits = new Int32Array(size);
-  for (let row = 0; row < size; row++) {
+  const ofHours = mapShared(city.schedules.mealTimes, mealBits);
+  const traits = new Int32Array(city.size);
+  for (let row = 0; row < city.size; row++) {
     traits[row] =
-      ofCategory[category.codes[row]!]! |
-      ofHours[mealTimes.codes[row]!]! |
-      ofCondition[priceCondition.codes[row]!]! |
+      ofCategory[offer[row]!]! |
+      ofCondition[offer[row]!]! |
+      ofHours[schedule[row]!]! |
       priceBits(priceYen[row]!);
   }
   return traits;
 });
 
 const traitsAt = rememberLast((city: CityTables, instant: number) => {
-  const { schedule, priceCondition, priceYen } = city.places;
+  const { offer, schedule, priceYen } = city.places;
   const moment = japanMoment(instant);
   const serving = schedulesServing(city, moment);
-  const surcharges = priceCondition.values.map(condition =>
+  const surcharges = mapShared(city.offers.priceCondition, condition =>
     surchargeAt(condition ?? {}, moment),
   );
   const traits = lastingTraits(city).slice();
   for (let row = 0; row < city.size; row++) {
-    const percent = surcharges[priceCondition.codes[row]!];
+    const percent = surcharges[offer[row]!];
     if (percent === null || !serving[schedule[row]!]) {
       traits[row] = NOT_ON_OFFER;
     } else if (percent) {
@@ -82,8 +91,7 @@ function ruledOutBy({ categories, mealTime, maxPrice }: FilterState): number {
   return bitsOf([
     ...CATEGORIES.filter(isUnwanted),
     ...(mealTime === 'any' ? [] : [`no ${mealTime}` as const]),
-    `over ${maxPrice}`,
-    'not on offer',
+    ...(maxPrice < MAX_PRICE_YEN ? [`over ${maxPrice}` as const] : []),
   ]);
 }
 
@@ -94,9 +102,12 @@ export function filterRows(
   filters: FilterState,
   instant: number | null,
 ): Uint32Array {
+  const ruledOut = ruledOutBy(filters) | (instant === null ? 0 : NEVER_WANTED);
+  if (!ruledOut) {
+    return rows;
+  }
   const traits =
     instant === null ? lastingTraits(city) : traitsAt(city, instant);
-  const ruledOut = ruledOutBy(filters);
   const kept = new Uint32Array(rows.length);
   let count = 0;
   for (let i = 0, size = rows.length; i < size; i++) {

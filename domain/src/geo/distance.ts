@@ -21,10 +21,7 @@ export function onGlobe({ lat, lng }: LatLng) {
   };
 }
 
-/**
- * The haversine of an angle is the square of half its chord. Lists are sorted
- * by that chord, so in this form their order agrees with this to the last digit.
- */
+/** The haversine of an angle is the square of half its chord. */
 export function haversineMeters(from: LatLng, to: LatLng): number {
   const a = onGlobe(from);
   const b = onGlobe(to);

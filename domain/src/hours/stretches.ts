@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY, toMinutes } from '../time/clockTime.ts';
 import { spansStartingOn } from './daySpans.ts';
 
 /** Unbroken opening, in minutes from a midnight. */
-export interface Stretch {
+interface Stretch {
   open: number;
   /** Equal to `close` when no last order is known. */
   lastOrder: number;

@@ -5,11 +5,14 @@ const PUNCTUATION =
 const SILENT = "'‘’ー〜~";
 
 /** Each pair is a rarer form, such as shop signs keep, then the everyday one. */
-const VARIANT_PAIRS =
+const VARIANTS = (
   '𠮷吉 髙高 﨑崎 嵜崎 邊辺 邉辺 齋斎 齊斉 澤沢 濱浜 濵浜 廣広 國国 櫻桜 龍竜 壽寿 ' +
   '麵麺 嶋島 德徳 萬万 榮栄 藏蔵 燒焼 鐵鉄 圓円 來来 樂楽 寶宝 龜亀 黑黒 醬醤 舘館 ' +
   '眞真 惠恵 瀧滝 冨富 條条 與与 驛駅 鷄鶏 靜静 會会 橫横 兒児 繩縄 ' +
-  'ぁあ ァあ ヶけ ヵか ぢじ ヂじ づず ヅず';
+  'ぁあ ヶけ ヵか ぢじ づず'
+)
+  .split(' ')
+  .map(pair => ({ rare: pair.slice(0, -1), everyday: pair.slice(-1) }));
 
 const range = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, i) =>
@@ -18,7 +21,9 @@ const range = (first: number, last: number) =>
 
 const ACCENTED_LATIN = range(0xe0, 0x17e);
 const KATAKANA = range(0x30a1, 0x30f4);
-const GLYPH_SELECTORS = [...range(0xfe00, 0xfe0f), ...range(0xe0100, 0xe011f)];
+const GLYPH_SELECTORS = range(0xfe00, 0xfe0f);
+/** U+E0100 onwards, in halves: the `u` flag makes a pattern much slower. */
+const KANJI_GLYPH_SELECTORS = /\udb40[\udd00-\uddef]/g;
 
 const each = (characters: Iterable<string>, fold: (one: string) => string) =>
   Array.from(characters, one => [one, fold(one)] as const);
@@ -30,27 +35,30 @@ const replacements = new Map([
   ),
   ...each(PUNCTUATION, () => ' '),
   ...each([...SILENT, ...GLYPH_SELECTORS], () => ''),
-  ...VARIANT_PAIRS.split(' ').map(
-    pair => [pair.slice(0, -1), pair.slice(-1)] as const,
-  ),
 ]);
 
-// One pattern for them all: each pass over a city's text is slow with no JIT.
 const REPLACED = new RegExp(
   `[${[...replacements.keys()].join('').replace(/[-\\\]]/g, '\\$&')}]`,
-  'gu',
+  'g',
 );
 
 /** Vowels stay, because the う of まるとうどん starts a word. */
-export const foldWritten = (text: string) =>
-  text
+export function foldWritten(text: string): string {
+  const folded = text
     .normalize('NFKC')
     .toLowerCase()
     // In a house number it is a dash.
     .replace(/ー(?=\d)/g, ' ')
+    .replace(KANJI_GLYPH_SELECTORS, '')
     .replace(REPLACED, character => replacements.get(character)!)
     // Always a long vowel, so that うどん is no part of ぎゅうどん.
     .replaceAll('ゅう', 'ゅ');
+  // Scattered characters would slow that pattern more than these searches cost.
+  return VARIANTS.reduce(
+    (result, { rare, everyday }) => result.replaceAll(rare, everyday),
+    folded,
+  );
+}
 
 const LONG_VOWELS =
   /([おこごそぞとどのほぼぽもよょろ])[うお]|([くぐすずつぬふぶぷむゆる])う|(o)[ou]|(u)u/g;

@@ -44,3 +44,8 @@ it("finds a prefecture's cities", () => {
 it('keeps every city in order for a blank query', () => {
   expect(searchCities(CITY_FACTS, '　')).toEqual(CITY_FACTS);
 });
+
+it.each(['Osaka, Japan', 'Osaka-fu', 'Osaka City, Japan', 'osaka station'])(
+  'reads %s as Osaka',
+  query => expect(searchCities(CITY_FACTS, query)[0].id).toBe('osaka'),
+);

@@ -2,6 +2,8 @@ import type { CityFacts } from '../records/index.ts';
 import { foldText, markWordStarts, shortenVowels } from './fold.ts';
 import { searchWords } from './searchWords.ts';
 
+const TRAILING_WORDS = /( (city|shi|prefecture|ken|fu|station|japan)){1,3}$/;
+
 const keyOf = (...names: string[]) =>
   ` ${markWordStarts(shortenVowels(foldText(names.join(' '))))} `;
 
@@ -33,7 +35,7 @@ export function searchCities<T extends CityFacts>(
   cities: readonly T[],
   query: string,
 ): T[] {
-  const name = foldText(query).replace(/ (city|shi|prefecture|ken)$/, '');
+  const name = foldText(query).replace(TRAILING_WORDS, '');
   const words = searchWords(name);
   return cities
     .map((city, position) => ({ city, position, rank: rankOf(city, words) }))

@@ -6,6 +6,8 @@ const MAX_QUERY_LENGTH = 100;
 
 const KANA = /^[ぁ-ゖ]+$/;
 const HALF_TYPED = /^[ぁ-ゖ]+[a-z]{1,2}$/;
+/** Japanese is typed without spaces, and 新宿ラーメン is two words. */
+const KANJI_BEFORE_KANA_WORD = /[一-鿿](?=[ぁ-ゖ]{2})/g;
 const VOWELS = ['a', 'i', 'u', 'e', 'o'];
 
 const toKana = (word: string) =>
@@ -41,6 +43,7 @@ function spellingsOf(word: string): string[] {
 export const searchWords = (query: string): string[][] =>
   foldText(query)
     .slice(0, MAX_QUERY_LENGTH)
+    .replace(KANJI_BEFORE_KANA_WORD, '$& ')
     .split(' ')
     .filter(Boolean)
     .map(spellingsOf);

@@ -1,7 +1,7 @@
 import { markWordStarts } from './fold.ts';
 
 /** Many texts folded as one string, which is far cheaper to make, hold and scan. */
-export interface TextList {
+interface TextList {
   joined: string;
   ends: Uint32Array;
 }

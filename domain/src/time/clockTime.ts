@@ -2,8 +2,17 @@ import type { ClockTime } from '../records/index.ts';
 
 export const MINUTES_PER_DAY = 1440;
 
-export const toMinutes = (time: ClockTime) =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+// Thousands of schedules share the same few times.
+const knownMinutes = new Map<ClockTime, number>();
+
+export function toMinutes(time: ClockTime): number {
+  let minutes = knownMinutes.get(time);
+  if (minutes === undefined) {
+    minutes = Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+    knownMinutes.set(time, minutes);
+  }
+  return minutes;
+}
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 

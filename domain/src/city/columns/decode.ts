@@ -18,6 +18,10 @@ function decodeSpan(text: string): TimeSpan {
 
 const spansOf = rememberLast((city: CityTables) => city.spans.map(decodeSpan));
 
+// Spelt out, because a spread takes several times as long with no JIT.
+const periodOn = (day: Weekday, { open, close, lastOrder }: TimeSpan) =>
+  lastOrder ? { day, open, close, lastOrder } : { day, open, close };
+
 export function decodeSchedule(city: CityTables, row: number): Schedule {
   const { schedules } = city;
   const spans = spansOf(city);
@@ -25,10 +29,14 @@ export function decodeSchedule(city: CityTables, row: number): Schedule {
   const days = valueAt(schedules.periodDays, row);
   const start = schedules.periodStarts[row]!;
   return {
-    hours: days.split('').map((day, i) => ({
-      day: Number(day) as Weekday,
-      ...spans[schedules.periodSpans[start + i]!]!,
-    })),
+    hours: days
+      .split('')
+      .map((day, i) =>
+        periodOn(
+          Number(day) as Weekday,
+          spans[schedules.periodSpans[start + i]!]!,
+        ),
+      ),
     holidayHours: valueAt(schedules.holidayHours, row)?.map(spanAt),
     holidayEveHours: valueAt(schedules.holidayEveHours, row)?.map(spanAt),
     closures: valueAt(schedules.closures, row) ?? undefined,
@@ -47,26 +55,28 @@ const withoutUndefined = (record: Restaurant) =>
   ) as Restaurant;
 
 export function decodeRestaurant(city: CityTables, row: number): Restaurant {
-  const { places } = city;
+  const { places, offers, schedules } = city;
+  const offer = places.offer[row]!;
+  const schedule = places.schedule[row]!;
   return withoutUndefined({
     id: places.id[row]!,
     cityId: city.cityId,
     nameJa: places.nameJa[row]!,
     nameEn: places.nameEn[row]!,
     ...positionAt(city, row),
-    category: valueAt(places.category, row),
+    category: valueAt(offers.category, offer),
     priceYen: places.priceYen[row]!,
     priceSource: 'menu',
     priceCheckedAt: valueAt(places.priceCheckedAt, row),
-    mealTimes: valueAt(places.mealTimes, row),
+    mealTimes: valueAt(schedules.mealTimes, schedule),
     addressText: places.addressText[row]!,
     updatedAt: valueAt(places.updatedAt, row),
-    ...decodeSchedule(city, places.schedule[row]!),
+    ...decodeSchedule(city, schedule),
     nameKana: places.nameKana[row] ?? undefined,
-    chain: valueAt(places.chain, row) ?? undefined,
-    dishJa: valueAt(places.dishJa, row) ?? undefined,
-    dishEn: valueAt(places.dishEn, row) ?? undefined,
-    priceCondition: valueAt(places.priceCondition, row) ?? undefined,
-    sample: valueAt(places.sample, row) || undefined,
+    chain: valueAt(offers.chain, offer) ?? undefined,
+    dishJa: valueAt(offers.dishJa, offer) ?? undefined,
+    dishEn: valueAt(offers.dishEn, offer) ?? undefined,
+    priceCondition: valueAt(offers.priceCondition, offer) ?? undefined,
+    sample: valueAt(offers.sample, offer) || undefined,
   });
 }

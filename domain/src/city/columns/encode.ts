@@ -1,4 +1,4 @@
-import type { Restaurant, Schedule, TimeSpan } from '../../records/index.ts';
+import type { Restaurant, TimeSpan } from '../../records/index.ts';
 import {
   closuresSchema,
   COLUMN_FORMAT,
@@ -16,13 +16,14 @@ interface CityRecords {
 const spanText = ({ open, close, lastOrder }: TimeSpan) =>
   lastOrder ? `${open} ${close} ${lastOrder}` : `${open} ${close}`;
 
-function encodeSchedules(places: Schedule[]) {
+function encodeSchedules(places: Restaurant[]) {
   const spans = createDictionary<string>();
   const spanCode = (span: TimeSpan) => spans.codeOf(spanText(span));
   const { values: distinct, codes } = share(
     places.map(({ hours, closures, hoursNote: note, ...place }) => ({
       periodDays: hours.map(period => period.day).join(''),
       periodSpans: hours.map(spanCode),
+      mealTimes: place.mealTimes,
       holidayHours: place.holidayHours?.map(spanCode) ?? null,
       holidayEveHours: place.holidayEveHours?.map(spanCode) ?? null,
       closures: closures ? closuresSchema.parse(closures) : null,
@@ -32,12 +33,35 @@ function encodeSchedules(places: Schedule[]) {
   const schedules = {
     periodDays: share(distinct.map(row => row.periodDays)),
     periodSpans: distinct.flatMap(row => row.periodSpans),
+    mealTimes: share(distinct.map(row => row.mealTimes)),
     holidayHours: share(distinct.map(row => row.holidayHours)),
     holidayEveHours: share(distinct.map(row => row.holidayEveHours)),
     closures: share(distinct.map(row => row.closures)),
     hoursNote: share(distinct.map(row => row.hoursNote)),
   };
-  return { codes, schedules, spans: spans.values };
+  return { schedule: codes, schedules, spans: spans.values };
+}
+
+function encodeOffers(places: Restaurant[]) {
+  const { values: distinct, codes } = share(
+    places.map(({ priceCondition: condition, ...place }) => ({
+      category: place.category,
+      chain: place.chain ?? null,
+      dishJa: place.dishJa ?? null,
+      dishEn: place.dishEn ?? null,
+      priceCondition: condition ? priceConditionSchema.parse(condition) : null,
+      sample: place.sample ?? false,
+    })),
+  );
+  const offers = {
+    category: share(distinct.map(row => row.category)),
+    chain: share(distinct.map(row => row.chain)),
+    dishJa: share(distinct.map(row => row.dishJa)),
+    dishEn: share(distinct.map(row => row.dishEn)),
+    priceCondition: share(distinct.map(row => row.priceCondition)),
+    sample: share(distinct.map(row => row.sample)),
+  };
+  return { offer: codes, offers };
 }
 
 /**
@@ -50,7 +74,8 @@ export function encodeCityColumns({
   restaurants,
 }: CityRecords): CityColumns {
   const rows = [...restaurants].sort((a, b) => (a.id < b.id ? -1 : 1));
-  const { codes, schedules, spans } = encodeSchedules(rows);
+  const { offer, offers } = encodeOffers(rows);
+  const { schedule, schedules, spans } = encodeSchedules(rows);
   return {
     format: COLUMN_FORMAT,
     cityId,
@@ -65,21 +90,12 @@ export function encodeCityColumns({
       lat: rows.map(row => row.lat),
       lng: rows.map(row => row.lng),
       priceYen: rows.map(row => row.priceYen),
-      category: share(rows.map(row => row.category)),
-      chain: share(rows.map(row => row.chain ?? null)),
-      dishJa: share(rows.map(row => row.dishJa ?? null)),
-      dishEn: share(rows.map(row => row.dishEn ?? null)),
-      priceCondition: share(
-        rows.map(({ priceCondition }) =>
-          priceCondition ? priceConditionSchema.parse(priceCondition) : null,
-        ),
-      ),
       priceCheckedAt: share(rows.map(row => row.priceCheckedAt)),
       updatedAt: share(rows.map(row => row.updatedAt)),
-      mealTimes: share(rows.map(row => row.mealTimes)),
-      sample: share(rows.map(row => row.sample ?? false)),
-      schedule: codes,
+      offer,
+      schedule,
     },
+    offers,
     schedules,
     spans,
   };

@@ -51,15 +51,17 @@ export function parseCityColumns(json: unknown) {
     refuse(error.issues[0]?.path.join('.') || 'its outline');
   }
 
-  const { places, spans } = data;
+  const { places, offers, spans } = data;
   const { periodSpans, ...schedules } = data.schedules;
   const { periodDays, holidayHours, holidayEveHours } = schedules;
+  const offerCount = offers.category.codes.length;
   const scheduleCount = periodDays.codes.length;
   const holidaySpans = [
     ...holidayHours.values,
     ...holidayEveHours.values,
   ].flatMap(codes => codes ?? []);
   checkLengths(places, data.size);
+  checkLengths(offers, offerCount);
   checkLengths(schedules, scheduleCount);
   checkAscending(places.id);
   if (!packIntegers(holidaySpans, spans.length)) {
@@ -72,6 +74,7 @@ export function parseCityColumns(json: unknown) {
       ...places,
       priceYen:
         packIntegers(places.priceYen, MAX_PRICE_YEN + 1) ?? refuse('priceYen'),
+      offer: packIntegers(places.offer, offerCount) ?? refuse('offer'),
       schedule:
         packIntegers(places.schedule, scheduleCount) ?? refuse('schedule'),
     },

@@ -29,3 +29,12 @@ export function share<T>(column: T[]) {
 
 export const valueAt = <T>({ values, codes }: Shared<T>, row: number) =>
   values[codes[row]!] as T;
+
+/** A result for each row, worked out once for each distinct value. */
+export function mapShared<T, Result>(
+  { values, codes }: Shared<T>,
+  compute: (value: T) => Result,
+): Result[] {
+  const results = values.map(compute);
+  return Array.from(codes, code => results[code]!);
+}

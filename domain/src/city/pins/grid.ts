@@ -54,8 +54,11 @@ export function cellsInView(
   for (let i = 0, size = rows.length; i < size; i++) {
     const row = rows[i]!;
     const column = x[row]! >> toColumn;
+    if (column < left || column > right) {
+      continue;
+    }
     const line = y[row]! >> toLine;
-    if (column < left || column > right || line < top || line > bottom) {
+    if (line < top || line > bottom) {
       continue;
     }
     const key = line * width + column;

@@ -6,7 +6,7 @@ import type { Pin } from './pinsInView.ts';
 
 const BUILDING_METERS = 25;
 
-export interface PinGroup {
+interface PinGroup {
   /** Cheapest first. */
   rows: number[];
   bbox: BoundingBox;

@@ -37,6 +37,21 @@ function cheapestOf(rows: number[], prices: Integers): number {
   return cheapest;
 }
 
+/** Where a pin's label stands, in screen points. */
+interface Pill {
+  x: number;
+  y: number;
+}
+
+function firstCovered(pills: Pill[], { x, y }: Pill): number {
+  const top = y - PILL_HEIGHT;
+  const bottom = y + PILL_HEIGHT;
+  return pills.findIndex(
+    pill =>
+      pill.y > top && pill.y < bottom && Math.abs(pill.x - x) < PILL_WIDTH,
+  );
+}
+
 /**
  * One pin for each grid cell, cheapest first. A cell whose pill would cover a
  * cheaper one joins that pin. Ties go by row, so the user's walk moves no pin.
@@ -46,32 +61,31 @@ export function pinsInView(
   rows: Uint32Array,
   viewport: Viewport,
 ): Pin[] {
-  const { lat, lng, priceYen, priceCondition } = columns.places;
+  const { lat, lng, priceYen, offer } = columns.places;
+  const { priceCondition } = columns.offers;
   const { x, y } = worldPositions(columns);
-  const pillWidth = PILL_WIDTH * 2 ** levelsOut(viewport.zoom);
-  const pillHeight = PILL_HEIGHT * 2 ** levelsOut(viewport.zoom);
+  const scale = 2 ** levelsOut(viewport.zoom);
 
   const groups = cellsInView(columns, rows, viewport)
     .map(members => ({ row: cheapestOf(members, priceYen), members }))
     .sort((a, b) => priceYen[a.row]! - priceYen[b.row]! || a.row - b.row);
 
   const pins: Pin[] = [];
+  const pills: Pill[] = [];
   for (const { row, members } of groups) {
-    const covered = pins.find(
-      pin =>
-        Math.abs(y[pin.row]! - y[row]!) < pillHeight &&
-        Math.abs(x[pin.row]! - x[row]!) < pillWidth,
-    );
+    const pill = { x: x[row]! / scale, y: y[row]! / scale };
+    const covered = pins[firstCovered(pills, pill)];
     if (covered) {
       covered.rows = covered.rows.concat(members);
       covered.count += members.length;
     } else {
+      pills.push(pill);
       pins.push({
         row,
         lat: lat[row]!,
         lng: lng[row]!,
         priceYen: priceYen[row]!,
-        hasCondition: valueAt(priceCondition, row) !== null,
+        hasCondition: valueAt(priceCondition, offer[row]!) !== null,
         count: members.length,
         rows: members,
       });
