@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme, type ColorRole } from '@app/theme';
 
@@ -20,4 +21,4 @@ const styles = StyleSheet.create({
   icon: { flexShrink: 0 },
 });
 
-export default Icon;
+export default memo(Icon);

@@ -37,7 +37,7 @@ const datePatterns = {
   weekdayInitial: { en: 'EEEEE', ja: 'EEEEE' },
 };
 
-export type DateStyle = keyof typeof datePatterns;
+type DateStyle = keyof typeof datePatterns;
 
 /** A plain date is read and written in the phone's own zone, so it never shifts a day. */
 export const formatDate = (

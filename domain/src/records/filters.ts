@@ -8,7 +8,7 @@ export const SORTS = ['nearest', 'cheapest'] as const;
 export type Sort = (typeof SORTS)[number];
 
 export const WALK_LIMITS = [5, 10, 20] as const;
-export type WalkLimit = (typeof WALK_LIMITS)[number];
+type WalkLimit = (typeof WALK_LIMITS)[number];
 
 export interface FilterState {
   openNow: boolean;

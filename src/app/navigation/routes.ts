@@ -18,7 +18,7 @@ export interface NamedPlace {
 }
 
 /** Where signing in leads on to, in place of going back. */
-export interface AfterSignIn {
+interface AfterSignIn {
   name: 'MealForm';
   params: NamedPlace;
 }

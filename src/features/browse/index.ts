@@ -1,4 +1,4 @@
-export { browseReducer, selectSearchText } from './browseSlice';
+export { browseReducer } from './browseSlice';
 export { default as BrowseNotices } from './components/BrowseNotices';
 export { default as CityHeader } from './components/CityHeader';
 export { default as FilterChips } from './components/FilterChips';

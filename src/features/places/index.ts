@@ -1,4 +1,3 @@
-export { default as CategoryIcon } from './components/CategoryIcon';
 export { default as PlaceNameCard } from './components/PlaceNameCard';
 export { default as PlaceRow } from './components/PlaceRow';
 export { default as Price } from './components/Price';
@@ -6,6 +5,6 @@ export { default as SampleTag } from './components/SampleTag';
 export { describeCondition } from './describeCondition';
 export { useDish } from './hooks/useDish';
 export { useOpening } from './hooks/useOpening';
-export { useWalk, type Walk } from './hooks/useWalk';
+export { useWalk } from './hooks/useWalk';
 export * from './originSlice';
 export { placesStrings } from './strings';

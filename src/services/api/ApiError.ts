@@ -1,4 +1,4 @@
-export interface ApiErrorBody {
+interface ApiErrorBody {
   code: string;
   message: string;
   /** Maps a field's name to its fault. */

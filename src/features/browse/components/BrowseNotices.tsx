@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ interface BrowseNoticesProps {
 }
 
 const BrowseNotices = ({ onMap = false }: BrowseNoticesProps) => {
-  const { t } = useTranslation('browse');
+  const { t } = useTranslation(['browse', 'packs']);
   const dispatch = useAppDispatch();
   const { data, rows, hiddenCount } = useMatches();
   const offeredCity = useAppSelector(selectOfferedCity);
@@ -40,6 +41,9 @@ const BrowseNotices = ({ onMap = false }: BrowseNoticesProps) => {
         )}
         {ready?.offlineWithoutPack && (
           <Banner icon={WifiOff} message={t('downloadHint')} />
+        )}
+        {ready?.hasOldPrices && (
+          <Banner icon={ClockAlert} message={t('packs:banner.oldPrices')} />
         )}
         <PackBanner pricesOnly={!onMap} />
         {ready && (!onMap || originKind === 'chosen') && <OriginBanner />}

@@ -11,6 +11,7 @@ import { selectCurrentCityId } from '@features/cities';
 import { selectNow } from '@features/device';
 import { countActiveFilters, selectFilters } from '@features/filters';
 import { selectOrigin } from '@features/places';
+import { useHeldWhileHidden } from '@hooks/useHeldWhileHidden';
 import { useAppSelector } from '@hooks/useStore';
 import { selectSearchText } from '../browseSlice';
 
@@ -38,7 +39,6 @@ const answer = lruMemoize((index: CityIndex | null, query: MealQuery) => {
     rows,
     /** Places that the search finds and the filters hide. */
     hiddenCount: mayHide ? countMatches(DEFAULT_FILTERS) - rows.length : 0,
-    asOf: query.filters.openAt,
     countMatches,
   };
 });
@@ -47,7 +47,8 @@ const answer = lruMemoize((index: CityIndex | null, query: MealQuery) => {
 export function useMatches() {
   const data = useCityData(useAppSelector(selectCurrentCityId));
   const index = data.status === 'ready' ? data.index : null;
-  return { data, ...answer(index, useAppSelector(selectQuery)) };
+  const query = useAppSelector(selectQuery);
+  return useHeldWhileHidden({ data, query, ...answer(index, query) });
 }
 
 export type Matches = ReturnType<typeof useMatches>;

@@ -1,29 +1,29 @@
-import type { CityIndex } from '@cheap-eats/domain';
+import type { CityIndex, MealQuery } from '@cheap-eats/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '@app/theme';
 import CardSlice from '@components/CardSlice';
-import { selectSearchText } from '@features/browse';
-import { selectFilters } from '@features/filters';
-import { useAppSelector } from '@hooks/useStore';
 import ListIntro from './ListIntro';
 import ResultRow from './ResultRow';
 
 interface ResultListProps {
   city: CityIndex;
   rows: Uint32Array;
+  query: MealQuery;
 }
+
+// Every filter change redraws all mounted rows, so few are kept off screen.
+const ONE_ROW_POINTS = 115;
 
 // By default the list would chase a row that a new order has moved.
 const stayInPlace = { disabled: true };
 
-const ResultList = ({ city, rows }: ResultListProps) => {
+const ResultList = ({ city, rows, query }: ResultListProps) => {
   const list = useRef<FlashListRef<number>>(null);
   const data = useMemo(() => Array.from(rows), [rows]);
-  const filters = useAppSelector(selectFilters);
-  const text = useAppSelector(selectSearchText);
+  const { filters, text } = query;
 
   useScrollToTop(list);
   useEffect(() => {
@@ -34,6 +34,7 @@ const ResultList = ({ city, rows }: ResultListProps) => {
     <FlashList
       ref={list}
       data={data}
+      drawDistance={ONE_ROW_POINTS}
       maintainVisibleContentPosition={stayInPlace}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
 
-export default ResultList;
+export default memo(ResultList);

@@ -8,7 +8,7 @@ import ResultList from './ResultList';
 
 const Results = () => {
   const { t } = useTranslation('browse');
-  const { data, rows } = useMatches();
+  const { data, rows, query } = useMatches();
   const emptyReason = useEmptyReason();
 
   if (emptyReason) {
@@ -22,7 +22,7 @@ const Results = () => {
     );
   }
   return data.status === 'ready' ? (
-    <ResultList city={data.index} rows={rows} />
+    <ResultList city={data.index} rows={rows} query={query} />
   ) : (
     <Loading label={t('loading')} />
   );

@@ -34,7 +34,7 @@ const MapArea = ({ MapView }: MapAreaProps) => {
     bottom: foot.height,
   };
 
-  const { data, rows, asOf } = useMatches();
+  const { data, rows, query } = useMatches();
   const index = data.status === 'ready' ? data.index : undefined;
   const matches = { index, rows };
   const pins = usePins(matches, frame);
@@ -73,7 +73,7 @@ const MapArea = ({ MapView }: MapAreaProps) => {
       {preview && (
         <PreviewCard
           preview={preview}
-          asOf={asOf}
+          asOf={query.filters.openAt}
           maxHeight={maxCardHeight}
           onHeight={setCardHeight}
         />

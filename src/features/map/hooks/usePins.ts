@@ -8,11 +8,13 @@ import { selectCamera } from '../selectors';
 /** Pins reach this many points past the screen, so that a pan finds them drawn. */
 const PAN_MARGIN = 240;
 
+const NO_PINS: Pin[] = [];
+
 export function usePins({ index, rows }: Matches, { width, height }: Frame) {
   const camera = useAppSelector(selectCamera);
   return useMemo((): Pin[] => {
     if (!index) {
-      return [];
+      return NO_PINS;
     }
     const wholeMap = { width, height, top: 0, bottom: 0 };
     const bbox = clearBox(camera, wholeMap, PAN_MARGIN);

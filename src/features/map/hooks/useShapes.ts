@@ -33,13 +33,15 @@ export function useShapes(
   pins: Pin[],
   preview: Preview | null,
 ) {
-  const camera = useAppSelector(selectCamera);
+  // Each new collection makes the map lay out its pins again, so depend on little.
+  const camera = useAppSelector(state => preview && selectCamera(state));
   const position = useAppSelector(selectPosition);
   const origin = useAppSelector(selectOrigin);
+  const chosenPoint = origin.kind === 'chosen' ? origin.point : null;
 
   return useMemo((): FeatureCollection => {
     const features = pins
-      .filter(pin => !preview || !isUnder(camera, pin, preview.lead))
+      .filter(pin => !(preview && camera && isUnder(camera, pin, preview.lead)))
       .flatMap(pin => (index ? pinShape('pin', index.idAt(pin.row), pin) : []));
     if (preview) {
       features.push(...previewShapes(preview));
@@ -47,9 +49,9 @@ export function useShapes(
     if (position) {
       features.push(pointShape('user', position));
     }
-    if (origin.kind === 'chosen') {
-      features.push(pointShape('origin', origin.point));
+    if (chosenPoint) {
+      features.push(pointShape('origin', chosenPoint));
     }
     return { type: 'FeatureCollection', features };
-  }, [index, pins, preview, camera, position, origin]);
+  }, [index, pins, preview, camera, position, chosenPoint]);
 }
