@@ -26,6 +26,9 @@ const RANGE =
 const RESTATED = /\d[^\d/・、]*[(税]\D*\d/;
 const AMOUNT = /\d+(?:[,.]\d+)*/g;
 
+export const saysBeforeTax = (text: string) => text.search(BEFORE_TAX) >= 0;
+export const saysWithTax = (text: string) => text.search(WITH_TAX) >= 0;
+
 /** One exact price. Anything less is refused, never guessed. */
 export function parsePrice(typed: string): TypedPrice {
   const text = usualWidth(typed);
@@ -43,8 +46,8 @@ export function parsePrice(typed: string): TypedPrice {
   const amounts = (figures.match(AMOUNT) ?? []).map(
     amount => parseYen(amount) ?? 0,
   );
-  const beforeTax = text.search(BEFORE_TAX) >= 0;
-  const withTax = text.search(WITH_TAX) >= 0;
+  const beforeTax = saysBeforeTax(text);
+  const withTax = saysWithTax(text);
   const isPair =
     (beforeTax || withTax) && RESTATED.test(text) && differByTax(amounts);
   if (amounts.length > 1 && !isPair) refuseAs('holds two prices or more');

@@ -22,7 +22,13 @@ test('a ditto mark repeats the cell above', async () => {
 
 test('skips and names remarks and totals, but not a row that is unfinished', async () => {
   expect(
-    await readLines(HEADINGS, '■天神', NAGI, 'Umi', '合計,,,,,,600'),
+    await readLines(
+      HEADINGS,
+      '■天神',
+      NAGI,
+      'Umi',
+      '合計,33.59,130.4,,,,600円',
+    ),
   ).toMatchObject({
     restaurants: [{ nameJa: 'Nagi' }],
     problems: [{ row: 4 }],
