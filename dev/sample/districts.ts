@@ -24,7 +24,7 @@ export interface District {
 }
 
 /** The point at a distance, with the angle counted anticlockwise from east. */
-export function travel(from: LatLng, meters: number, radians: number): LatLng {
+function travel(from: LatLng, meters: number, radians: number): LatLng {
   const degrees = meters / METERS_PER_DEGREE;
   const squeeze = Math.cos((from.lat * Math.PI) / 180);
   return {

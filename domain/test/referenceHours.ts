@@ -8,7 +8,7 @@ export const minutesOf = time => {
   return hours * 60 + minutes;
 };
 
-export const shift = (date, days) =>
+const shift = (date, days) =>
   new Date(Date.parse(date) + days * 864e5).toISOString().slice(0, 10);
 export const weekday = date => new Date(date).getUTCDay();
 export const holiday = date => Boolean(holidayJp.holidays[date]);

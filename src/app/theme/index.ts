@@ -1,5 +1,4 @@
-export type { ColorRole, Colors, GradientRole } from './colors';
-export { palette } from './palette';
+export type { ColorRole, GradientRole } from './colors';
 export * from './spacing';
 export * from './typography';
 export * from './useTheme';

@@ -1,5 +1,4 @@
 export { expect } from '@playwright/test';
 export { STANDPOINTS } from '../../../dev/standpoints.ts';
-export type { Backend } from './backend.ts';
 export { test } from './fixtures.ts';
 export type { Phone } from './phone.ts';

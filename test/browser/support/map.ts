@@ -1,7 +1,7 @@
 import { haversineMeters, type LatLng } from '@cheap-eats/domain';
 import { expect as baseExpect, type Page } from '@playwright/test';
 
-export interface DrawnPin extends LatLng {
+interface DrawnPin extends LatLng {
   placeId: string;
   priceYen: number;
   /** As drawn: "¥480", "¥390 +4", "¥500*". */

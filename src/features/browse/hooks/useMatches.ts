@@ -50,5 +50,3 @@ export function useMatches() {
   const query = useAppSelector(selectQuery);
   return useHeldWhileHidden({ data, query, ...answer(index, query) });
 }
-
-export type Matches = ReturnType<typeof useMatches>;

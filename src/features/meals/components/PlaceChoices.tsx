@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Loading from '@components/Loading';
 import SectionTitle from '@components/SectionTitle';
 import StateMessage from '@components/StateMessage';
@@ -47,7 +48,7 @@ const PlaceChoices = ({ text }: PlaceChoicesProps) => {
       data={rows}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...padding, paddingTop: 0 }}
+      contentContainerStyle={[padding, styles.content]}
       ListHeaderComponent={
         <>
           {text === '' && <SavedChoices />}
@@ -76,5 +77,9 @@ const PlaceChoices = ({ text }: PlaceChoicesProps) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});
 
 export default PlaceChoices;
