@@ -1,4 +1,9 @@
-import type { BoundingBox, LatLng } from '@cheap-eats/domain';
+import {
+  boxAround,
+  joinBoxes,
+  type BoundingBox,
+  type LatLng,
+} from '@cheap-eats/domain';
 import type { Camera } from '@services/mapView';
 
 /** The map's size, and how much of its top and foot other things cover, in points. */
@@ -60,7 +65,7 @@ export function clearBox(
 }
 
 /** Puts a point in the middle of the part that nothing covers. */
-export function cameraOn(point: LatLng, zoom: number, frame: Frame): Camera {
+function cameraOn(point: LatLng, zoom: number, frame: Frame): Camera {
   const shift = (frame.top - frame.bottom) / 2;
   const lat = point.lat + shift * scaleOf({ center: point, zoom }).lat;
   return { center: { lat, lng: point.lng }, zoom };
@@ -97,6 +102,9 @@ export function cameraFitting(
   );
   return cameraOn(center, Math.max(zoom, zooms.min), room);
 }
+
+export const boxBetween = (a: LatLng, b: LatLng) =>
+  joinBoxes(boxAround(a, 0), boxAround(b, 0));
 
 export function isSameView(a: Camera, b: Camera) {
   const { x, y } = offsetOf(a, b.center);

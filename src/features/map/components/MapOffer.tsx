@@ -8,11 +8,15 @@ import PillButton from '@components/PillButton';
 import { selectCurrentCity } from '@features/cities';
 import { useNames } from '@features/preferences';
 import { useAppDispatch, useAppSelector } from '@hooks/useStore';
-import { cameraOn, clearBox, type Frame } from '../framing';
+import { MIN_ZOOM } from '@services/mapView';
+import { boxBetween, cameraFitting, clearBox, type Frame } from '../framing';
 import { switchCityInPlace } from '../mapActions';
 import { cameraGlided } from '../mapSlice';
 import { nearestOf, type Matches } from '../matches';
 import { selectCamera, selectCityPannedTo } from '../selectors';
+
+/** Within this, the view keeps where it was looking, so that the user keeps their bearings. */
+const NEARBY_METERS = 1500;
 
 interface MapOfferProps {
   matches: Matches;
@@ -49,7 +53,10 @@ const MapOffer = ({ matches: { index, rows }, pins, frame }: MapOfferProps) => {
   const showNearest = () => {
     const place = nearestOf(index, rows, camera.center);
     if (place) {
-      dispatch(cameraGlided(cameraOn(place, camera.zoom, frame)));
+      const from = place.meters < NEARBY_METERS ? camera.center : place;
+      const zooms = { min: MIN_ZOOM, max: camera.zoom };
+      const view = cameraFitting(boxBetween(from, place), frame, zooms);
+      dispatch(cameraGlided(view));
     }
   };
   return (

@@ -1,8 +1,12 @@
-import { boxAround, joinBoxes } from '@cheap-eats/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppDispatch, useAppSelector } from '@hooks/useStore';
 import { MIN_ZOOM } from '@services/mapView';
-import { cameraFitting, cameraRevealing, type Frame } from '../framing';
+import {
+  boxBetween,
+  cameraFitting,
+  cameraRevealing,
+  type Frame,
+} from '../framing';
 import { STREET_ZOOM } from '../mapActions';
 import { cameraGlided } from '../mapSlice';
 import { selectCamera, selectSelection } from '../selectors';
@@ -20,8 +24,7 @@ export function useKeepInView(preview: Preview | null, frame: Frame) {
     }
     const { lead, isGuided, guideFrom } = preview;
     if (isGuided) {
-      const start = guideFrom?.point ?? lead;
-      const way = joinBoxes(boxAround(start, 0), boxAround(lead, 0));
+      const way = boxBetween(guideFrom?.point ?? lead, lead);
       const zooms = { min: MIN_ZOOM, max: STREET_ZOOM };
       dispatch(cameraGlided(cameraFitting(way, frame, zooms)));
     } else {
