@@ -65,7 +65,7 @@ export function clearBox(
 }
 
 /** Puts a point in the middle of the part that nothing covers. */
-function cameraOn(point: LatLng, zoom: number, frame: Frame): Camera {
+export function cameraOn(point: LatLng, zoom: number, frame: Frame): Camera {
   const shift = (frame.top - frame.bottom) / 2;
   const lat = point.lat + shift * scaleOf({ center: point, zoom }).lat;
   return { center: { lat, lng: point.lng }, zoom };

@@ -24,18 +24,11 @@ const { values: flags } = parseArgs({
 const language = z.enum(LANGUAGES).parse(flags.language);
 const { BASEMAP_PATH } = process.env;
 const tileSource = BASEMAP_PATH ? await openPmtiles(BASEMAP_PATH) : sketchMap;
-const counts = {
-  fukuoka: 412,
-  tokyo: 800,
-  osaka: 500,
-  sapporo: 300,
-  otaru: 60,
-};
 
 await withPhone(
   {
     tileSource,
-    restaurants: await sampleCatalog({ tileSource, counts }),
+    restaurants: await sampleCatalog({ tileSource }),
     position: TOUR_POSITION,
     now: `${japanDate(Date.now())}T12:10+09:00`,
     system: 'ios',
