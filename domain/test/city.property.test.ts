@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { makeRestaurant } from '../../test/support/restaurants.ts';
 import { DEFAULT_FILTERS, pinsInView } from '../src/index.ts';
-import * as any from './arbitraries.ts';
+import * as arbitrary from './arbitraries.ts';
 import { cityOf, columnsOf, idsFound, rowsFound } from './cities.ts';
 import { matchingIds } from './referenceMeals.ts';
 
 it('gives back every restaurant as it went in', () => {
   fc.assert(
-    fc.property(any.restaurants, places => {
+    fc.property(arbitrary.restaurants, places => {
       const city = cityOf(places);
       const found = places.map(({ id }) => city.restaurantAt(city.rowOf(id)));
       expect(city.size).toBe(places.length);
@@ -23,7 +23,7 @@ it('writes the same bytes whatever the order of records and keys', () => {
       ? Object.fromEntries(Object.entries(value).reverse())
       : value;
   fc.assert(
-    fc.property(any.restaurants, places => {
+    fc.property(arbitrary.restaurants, places => {
       const shuffled = JSON.parse(
         JSON.stringify(places),
         reverseKeys,
@@ -37,11 +37,15 @@ it('writes the same bytes whatever the order of records and keys', () => {
 });
 
 it('finds and sorts as the reference does, while one thing after another changes', () => {
-  const parts = { filters: any.filters, origin: any.origin, now: any.instant };
+  const parts = {
+    filters: arbitrary.filters,
+    origin: arbitrary.origin,
+    now: arbitrary.instant,
+  };
   const changes = fc.array(fc.record(parts, { requiredKeys: [] }));
   fc.assert(
     fc.property(
-      any.restaurants,
+      arbitrary.restaurants,
       fc.record(parts),
       changes,
       (places, first, later) => {
@@ -60,7 +64,7 @@ it('finds and sorts as the reference does, while one thing after another changes
 it('puts each match under one pin, which is the cheapest of its group', () => {
   const zoom = fc.double({ min: 0, max: 20, noNaN: true });
   fc.assert(
-    fc.property(any.restaurants, zoom, (places, level) => {
+    fc.property(arbitrary.restaurants, zoom, (places, level) => {
       const city = cityOf(places);
       const rows = rowsFound(city, { filters: { maxPrice: 800 } });
       const bbox = [-180, -90, 180, 90];
@@ -84,7 +88,7 @@ it('keeps the exact order of places centimetres apart, seen from anywhere', () =
     lng: 139.76 + east / 1e7,
   }));
   const antipode = fc.constant({ lat: -35.68, lng: -40.24 });
-  const origins = fc.oneof(near, any.origin, antipode);
+  const origins = fc.oneof(near, arbitrary.origin, antipode);
   fc.assert(
     fc.property(
       fc.array(near, { minLength: 40 }),

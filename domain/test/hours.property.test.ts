@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { deriveMealTimes } from '../src/index.ts';
-import * as any from './arbitraries.ts';
+import * as arbitrary from './arbitraries.ts';
 import { at } from './cities.ts';
 import { DAY, timeline } from './referenceHours.ts';
 import { inTokyo, mealsOf } from './referenceMeals.ts';
@@ -66,7 +66,7 @@ describe.each([
 
   it('agrees with the reference on every minute of a week', async () => {
     const { openStateAt } = await loadDomain();
-    for (const start of [ownWeek, ...any.WEEK_STARTS]) {
+    for (const start of [ownWeek, ...arbitrary.WEEK_STARTS]) {
       const midnight = at(`${start}T00:00`);
       const agrees = schedule =>
         expectedWeek(schedule, start).forEach((expected, minute) => {
@@ -76,7 +76,7 @@ describe.each([
             expect(actual, JSON.stringify(inTokyo(now))).toBe(expected);
           }
         });
-      fc.assert(fc.property(any.schedule, agrees), { numRuns: 3 });
+      fc.assert(fc.property(arbitrary.schedule, agrees), { numRuns: 3 });
     }
   });
 
@@ -94,7 +94,7 @@ describe.each([
 
 it('derives the meals that any open minute falls in', () => {
   fc.assert(
-    fc.property(any.schedule, ({ hours }) => {
+    fc.property(arbitrary.schedule, ({ hours }) => {
       expect(deriveMealTimes(hours)).toEqual(mealsOf(hours));
     }),
   );

@@ -8,7 +8,7 @@ const en = {
   },
   browsing: {
     title: 'What our server sees',
-    body: 'The cities that you open or download, and your IP address, as any server does. It never learns where in a city you look or what you search for. Its logs hold neither the city nor the address. To stop abuse, sign-in attempts and reports are counted under a scrambled form of your IP or email address, for about a day at most.',
+    body: 'The cities that you open or download, and your IP address, as every server does. It never learns where in a city you look or what you search for. Its logs hold neither the city nor the address. To stop abuse, sign-in attempts and reports are counted under a scrambled form of your IP or email address, for about a day at most.',
   },
   account: {
     title: 'If you sign in',
