@@ -4,6 +4,9 @@ import { filtersChanged } from '@features/filters';
 import { originChosen } from '@features/places';
 import { createFakeServices } from '../../../test/app/fakeServices';
 import { launchApp } from '../../../test/app/launchApp';
+import released from '../../../test/released/1.0.0/phoneStorage.json';
+import { createAppStore } from '.';
+import { storages } from './slices';
 
 const store = services => launchApp(services).store;
 
@@ -21,6 +24,16 @@ it('keeps the filters and the city across a restart, each under a version', () =
     expect(JSON.parse(text).version).toBe(1);
   }
 });
+
+it.each(Object.entries(released))(
+  'opens the %s that 1.0.0 stored, whole',
+  (name, stored) => {
+    const services = createFakeServices();
+    services.keyValueStore.set(name, JSON.stringify(stored));
+    const state = createAppStore(services).getState();
+    expect(storages[name].save(state[name])).toEqual(stored.data);
+  },
+);
 
 it.each([
   ['cut short', '{"version":1,"da'],
