@@ -24,19 +24,26 @@ interface Login {
   subject?: string;
   /** Replace the usual claims. */
   claims?: JWTPayload;
+  /** As in Apple's web flow, whose code is traded only together with it. */
+  redirectUri?: string;
 }
 
 /** Stands in for Apple and Google on loopback, and signs in whoever asks. */
 export async function startIdentityIssuer(clock: Clock = Date) {
   const signing = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const developerKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const subjectsByCode = new Map<string | null, string>();
+  const loginsByCode = new Map<string | null, Login>();
   const subjectsByRefreshToken = new Map<string | null, string>();
   const revokedSubjects: string[] = [];
 
   async function issueCredential(
     provider: SignInProvider,
-    { email, subject = encodeURI(`${provider}-${email}`), claims }: Login,
+    {
+      email,
+      subject = encodeURI(`${provider}-${email}`),
+      claims,
+      redirectUri,
+    }: Login,
   ): Promise<ProviderCredential> {
     const nonce = randomUUID();
     const identityToken = await new SignJWT({
@@ -55,8 +62,8 @@ export async function startIdentityIssuer(clock: Clock = Date) {
       return { identityToken };
     }
     const authorizationCode = randomUUID();
-    subjectsByCode.set(authorizationCode, subject);
-    return { identityToken, nonce, authorizationCode };
+    loginsByCode.set(authorizationCode, { subject, redirectUri });
+    return { identityToken, nonce, authorizationCode, redirectUri };
   }
 
   /** Reads a form as Apple does: only with a client secret from the developer's key. */
@@ -86,12 +93,17 @@ export async function startIdentityIssuer(clock: Clock = Date) {
     ({ params, body }) => issueCredential(params.provider, body),
   );
   server.post<{ Body: URLSearchParams }>('/auth/token', ({ body }, reply) => {
-    const subject = subjectsByCode.get(body.get('code'));
-    if (!subject || body.get('grant_type') !== 'authorization_code') {
+    const { subject, redirectUri = null } =
+      loginsByCode.get(body.get('code')) ?? {};
+    if (
+      !subject ||
+      body.get('grant_type') !== 'authorization_code' ||
+      body.get('redirect_uri') !== redirectUri
+    ) {
       return reply.status(400).send({ error: 'invalid_grant' });
     }
     const refreshToken = `refresh-${randomUUID()}`;
-    subjectsByCode.delete(body.get('code'));
+    loginsByCode.delete(body.get('code'));
     subjectsByRefreshToken.set(refreshToken, subject);
     return { refresh_token: refreshToken };
   });

@@ -19,6 +19,8 @@ export interface ProviderCredential {
   nonce?: string;
   /** Apple only: lets the server revoke the sign-in on deletion. */
   authorizationCode?: string;
+  /** Apple on Android only: where its web flow returned. Apple wants it with the code. */
+  redirectUri?: string;
 }
 
 export interface SavedPlace extends PlaceSummary {

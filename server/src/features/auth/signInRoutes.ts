@@ -72,6 +72,10 @@ export const signInRoutes: FastifyPluginAsyncZod<AuthOptions> = async (
           .string()
           .describe('The raw nonce; the token holds its SHA-256'),
         authorizationCode: z.string().optional(),
+        redirectUri: z
+          .string()
+          .optional()
+          .describe("Only with a code from Apple's web flow"),
       }),
       response: { 200: sessionSchema },
     },

@@ -57,8 +57,16 @@ export function appleGrants({ providers, clock, hash }: AuthOptions) {
   }
 
   /** Trades the sign-in's one-time code for a refresh token, sealed for storage. */
-  async function obtain(clientId: string, code: string): Promise<string> {
-    const fields = { grant_type: 'authorization_code', code };
+  async function obtain(
+    clientId: string,
+    code: string,
+    redirectUri?: string,
+  ): Promise<string> {
+    const fields = {
+      grant_type: 'authorization_code',
+      code,
+      ...(redirectUri && { redirect_uri: redirectUri }),
+    };
     const answer = JSON.parse(await post('/auth/token', clientId, fields));
     const refreshToken = tokenAnswerSchema.parse(answer).refresh_token;
     return new EncryptJWT({ clientId, refreshToken } satisfies Grant)

@@ -113,17 +113,23 @@ describe.each([
   },
 );
 
-test("deleting the account revokes Apple's token, which was stored sealed", async () => {
-  const subject = crypto.randomUUID();
-  await signInWith('apple', { subject });
-  const credential = await issuer.issueCredential('apple', { subject });
-  const { body } = await call('POST', '/auth/apple', {
-    body: { ...credential, authorizationCode: 'one that Apple refuses' },
-  });
-  expect(await dumpRows(server.db)).not.toContain('refresh-');
-  expect((await call('DELETE', '/account', body)).status).toBe(204);
-  expect(issuer.revokedSubjects).toEqual([subject]);
-});
+test.each([
+  ['iOS', undefined],
+  ['Android', 'https://example.com/apple'],
+])(
+  "deleting the account revokes Apple's token from %s, which was stored sealed",
+  async (_, redirectUri) => {
+    const subject = crypto.randomUUID();
+    await signInWith('apple', { subject, redirectUri });
+    const credential = await issuer.issueCredential('apple', { subject });
+    const { body } = await call('POST', '/auth/apple', {
+      body: { ...credential, authorizationCode: 'one that Apple refuses' },
+    });
+    expect(await dumpRows(server.db)).not.toContain('refresh-');
+    expect((await call('DELETE', '/account', body)).status).toBe(204);
+    expect(issuer.revokedSubjects.splice(0)).toEqual([subject]);
+  },
+);
 
 test('a provider that is away gives 503, and does not stop a deletion', async () => {
   const own = await startTestServer();

@@ -31,6 +31,7 @@ export async function signInWithProvider(
       grant = await appleGrants(options)?.obtain(
         identity.clientId,
         credential.authorizationCode,
+        credential.redirectUri,
       );
     }
   } catch (err) {
