@@ -13,7 +13,7 @@ export interface CaughtMail {
   receivedAt: number;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   /** For SMTP_URL. */
   url: string;
   /** Oldest first. */

@@ -6,7 +6,7 @@ import type { Rig } from './rig.ts';
 const RETRY_PAUSE_MS = 250;
 const MAX_ATTEMPTS = 120;
 
-export interface Counts {
+interface Counts {
   answered: number;
   unavailable: number;
   unanswered: number;

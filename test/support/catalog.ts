@@ -20,11 +20,21 @@ interface CommandResult {
 }
 
 /** Runs `catalog` as a process of its own, as npm does. */
-export const runCatalogCommand = (args: string[], env: NodeJS.ProcessEnv) =>
+export const runCatalogCommand = (
+  args: string[],
+  env: NodeJS.ProcessEnv,
+  nodeFlags: string[] = [],
+) =>
   new Promise<CommandResult>(resolve => {
     const child = execFile(
       process.execPath,
-      ['--import', 'tsx', 'server/src/catalogCommand.ts', ...args],
+      [
+        '--import',
+        'tsx',
+        ...nodeFlags,
+        'server/src/catalogCommand.ts',
+        ...args,
+      ],
       {
         cwd: new URL('../..', import.meta.url),
         env: { ...process.env, ...env },

@@ -70,5 +70,3 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...apiClient(url, mail),
   };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -13,7 +13,7 @@ export function sweepWhileServing(
   db: Db,
   clock: Clock,
 ) {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
   let sweeping: Promise<void> | undefined;
 
   async function sweep() {

@@ -4,8 +4,7 @@ export { readProviders } from './providers/readProviders.ts';
 export { requireSession, type SignedInOptions } from './requireSession.ts';
 export {
   requireUserId,
-  sessionEnded,
-  withSession,
+  signedInQuery,
   withUserLock,
   type Caller,
 } from './sessions.ts';

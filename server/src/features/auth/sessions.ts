@@ -1,17 +1,24 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { Session, User } from '@cheap-eats/domain';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
-import { DAY_MS, HOUR_MS, type Clock } from '../../clock.ts';
+import { CompiledQuery } from 'kysely';
+import { HOUR_MS, SECOND_MS, type Clock } from '../../clock.ts';
 import type { Db } from '../../database/tables.ts';
 import { HttpError } from '../../http/HttpError.ts';
 
 const TOKEN_BYTES = 32;
 const BEARER_HEADER = /^Bearer ([\w-]{43})$/i;
-const IDLE_LIMIT_MS = 90 * DAY_MS;
+const IDLE_LIMIT_HOURS = 90 * 24;
 
-// Renewing on every call would turn each read into a write.
-const RENEWAL_INTERVAL_MS = HOUR_MS;
+// Renews at most hourly: on every call, it would turn each read into a write.
+const WITH_SESSION = `
+  with session as (
+    select user_id, to_timestamp($2) + interval '${IDLE_LIMIT_HOURS} hours' as renewed_end
+    from sessions where token_hash = $1 and expires_at > to_timestamp($2)
+  ), renewal as (
+    update sessions set expires_at = renewed_end from session
+    where token_hash = $1 and expires_at < renewed_end - interval '1 hour'
+  )`;
 
 /** Who a request says it is from, and when. Only the database can confirm it. */
 export interface Caller {
@@ -19,10 +26,9 @@ export interface Caller {
   now: number;
 }
 
-export const hashToken = (token: string) =>
-  createHash('sha256').update(token).digest();
+export const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
-export const sessionEnded = () =>
+const sessionEnded = () =>
   new HttpError(401, 'session_ended', 'Sign in to do this.');
 
 export function callerOf(request: FastifyRequest, clock: Clock): Caller {
@@ -44,36 +50,47 @@ export async function startSession(
     .values({
       token_hash: hashToken(token),
       user_id: user.id,
-      expires_at: new Date(now + IDLE_LIMIT_MS),
+      expires_at: new Date(now + IDLE_LIMIT_HOURS * HOUR_MS),
     })
     .execute();
   return { token, user };
 }
 
 /**
- * Begins a statement with the table `session (user_id)`, which is empty unless
- * the caller is signed in. Checking and renewing then cost no round trip.
+ * A statement that can read the table `session (user_id)`, and must give no row
+ * when that is empty. Checking the caller then costs no round trip. Its text is
+ * fixed, so that no request pays for building it; its own values start at $3.
  */
-export function withSession({ tokenHash, now }: Caller) {
-  const at = (instant: number) => new Date(instant).toISOString();
-  const renewedEnd = now + IDLE_LIMIT_MS;
-  return sql`
-    with session as (
-      select user_id from sessions where token_hash = ${tokenHash} and expires_at > ${at(now)}
-    ), renewal as (
-      update sessions set expires_at = ${at(renewedEnd)} from session
-      where token_hash = ${tokenHash} and expires_at < ${at(renewedEnd - RENEWAL_INTERVAL_MS)}
-    )`;
+export function signedInQuery<Row, Values extends unknown[] = []>(
+  statement: string,
+) {
+  const text = WITH_SESSION + statement;
+
+  const compile = ({ tokenHash, now }: Caller, ...values: Values) =>
+    CompiledQuery.raw(text, [tokenHash, now / SECOND_MS, ...values]);
+
+  async function run(db: Db, caller: Caller, ...values: Values) {
+    const { rows } = await db.executeQuery<Row>(compile(caller, ...values));
+    if (rows.length === 0) {
+      throw sessionEnded();
+    }
+    return rows as [Row, ...Row[]];
+  }
+
+  return { compile, run };
 }
 
+const findUser = signedInQuery<{ user_id: string }>(
+  'select user_id from session',
+);
+
+const lockUser = signedInQuery<{ user_id: string }>(
+  'select user_id from users join session on user_id = id for no key update of users',
+);
+
 export async function requireUserId(db: Db, caller: Caller): Promise<string> {
-  const { rows } = await sql<{ user_id: string }>`
-    ${withSession(caller)} select user_id from session
-  `.execute(db);
-  if (!rows[0]) {
-    throw sessionEnded();
-  }
-  return rows[0].user_id;
+  const [session] = await findUser.run(db, caller);
+  return session.user_id;
 }
 
 /** Runs `work` in a transaction that the same user's other ones must wait for. */
@@ -83,14 +100,8 @@ export function withUserLock<Result>(
   work: (transaction: Db, userId: string) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async transaction => {
-    const { rows } = await sql<{ id: string }>`
-      ${withSession(caller)}
-      select id from users join session on user_id = id for no key update of users
-    `.execute(transaction);
-    if (!rows[0]) {
-      throw sessionEnded();
-    }
-    return work(transaction, rows[0].id);
+    const [session] = await lockUser.run(transaction, caller);
+    return work(transaction, session.user_id);
   });
 }
 

@@ -1,4 +1,5 @@
-import type { MealLog } from '@cheap-eats/domain';
+import type { MealLog, Timestamp } from '@cheap-eats/domain';
+import { sql } from 'kysely';
 import { isoTimestamp } from '../../database/isoTimestamp.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/HttpError.ts';
@@ -21,7 +22,7 @@ const selectLogs = (db: Db, userId: string) =>
     'eaten_on as eatenOn',
     'price_paid_yen as pricePaidYen',
     'note',
-    isoTimestamp('created_at').as('createdAt'),
+    sql.raw<Timestamp>(isoTimestamp('created_at')).as('createdAt'),
     'city_id as cityId',
     'name_ja as nameJa',
     'name_en as nameEn',

@@ -1,17 +1,14 @@
 import type { SaveChange, SavedState } from '@cheap-eats/domain';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/HttpError.ts';
-import { sessionEnded, type Caller } from '../auth/index.ts';
-import { saveChangeQuery, savedRowsQuery } from './queries.ts';
+import type { Caller } from '../auth/index.ts';
+import { saveChange, savedRows } from './queries.ts';
 
 export async function readSavedState(
   db: Db,
   caller: Caller,
 ): Promise<SavedState> {
-  const { rows } = await savedRowsQuery(caller).execute(db);
-  if (rows.length === 0) {
-    throw sessionEnded();
-  }
+  const rows = await savedRows.run(db, caller);
   const serverTime = new Date(caller.now).toISOString();
   const state: SavedState = { saves: [], removals: [], serverTime };
   for (const { saved, sample, ...place } of rows) {
@@ -29,14 +26,10 @@ export async function applySaveChange(
   db: Db,
   caller: Caller,
   restaurantId: string,
-  change: SaveChange,
+  { saved, at }: SaveChange,
 ): Promise<void> {
-  const query = saveChangeQuery(caller, restaurantId, change);
-  const [outcome] = (await query.execute(db)).rows;
-  if (!outcome) {
-    throw sessionEnded();
-  }
-  if (change.saved && !outcome.isKnown) {
+  const [place] = await saveChange.run(db, caller, restaurantId, saved, at);
+  if (saved && !place.isKnown) {
     throw notFound('restaurant');
   }
 }
