@@ -1,7 +1,7 @@
 import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { SECOND_MS } from '../clock.ts';
+import { compressLongText } from './compressLongText.ts';
 import { notFound } from './HttpError.ts';
 import { loggingOptions, type LogOptions } from './logging.ts';
 import { sendConnectionError, sendError } from './sendError.ts';
@@ -16,13 +16,12 @@ export interface HttpOptions {
   log?: LogOptions;
 }
 
-// Built once: @fastify/helmet would build it again for every request.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
-  },
-});
+// No answer is a page, so these few do all that a browser needs.
+const SECURITY_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
 
 /** Fastify with what all routes share: limits, validation, errors, headers and logs. */
 export function createFastify({
@@ -48,8 +47,10 @@ export function createFastify({
   server.setNotFoundHandler(() => {
     throw notFound('route');
   });
-  server.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  server.addHook('onRequest', (_, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
+  server.addHook('onSend', compressLongText);
   return server;
 }

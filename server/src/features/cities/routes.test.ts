@@ -11,6 +11,7 @@ import { startTestServer } from '../../../../test/support/server.ts';
 import { makeTileSource } from '../../../../test/support/tiles.ts';
 import { importRestaurants } from '../catalog/index.ts';
 import { publishCatalog } from '../publishing/index.ts';
+import { restaurantSchema } from './schemas.ts';
 
 const diner = makeRestaurant();
 
@@ -62,6 +63,11 @@ describe('a published city', () => {
     expect(response.headers.get('content-encoding')).toBe(encoding);
     expect(response.headers.get('vary')).toBe('accept-encoding');
     expect(await response.json()).toEqual([diner]);
+  });
+
+  it('has records as the OpenAPI description gives them', async () => {
+    const [record] = await json('/cities/tokyo/restaurants');
+    expect(restaurantSchema.strict().parse(record)).toEqual(diner);
   });
 
   it('has the same places in the column format', async () => {

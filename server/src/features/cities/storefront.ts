@@ -18,7 +18,7 @@ interface ServedCity extends Record<ListFormat, PreparedJson> {
 }
 
 /** Everything that one state of the index serves. */
-interface Storefront {
+export interface Storefront {
   cityList: PreparedJson;
   cities: Map<string, ServedCity>;
 }
@@ -68,14 +68,16 @@ async function loadStorefront(dataDir: string): Promise<Storefront> {
 }
 
 /**
- * Looks at the index's stamp on each call, since file watchers miss changes on
- * a folder that machines share.
+ * Looks at the index's stamp, since file watchers miss changes on a folder that
+ * machines share. Requests that arrive together share one look.
  */
 export function followStorefront(dataDir: string): () => Promise<Storefront> {
   const path = indexPath(dataDir);
   let loaded: { stamp: string; storefront: Storefront } | undefined;
+  let sharedLook: Promise<Storefront> | undefined;
 
-  return async () => {
+  async function look() {
+    setImmediate(() => (sharedLook = undefined));
     // A trip through the thread pool would cost more than the call itself.
     const file = statSync(path, { throwIfNoEntry: false });
     const stamp = `${file?.ino} ${file?.mtimeMs}`;
@@ -83,5 +85,7 @@ export function followStorefront(dataDir: string): () => Promise<Storefront> {
       loaded = { stamp, storefront: await loadStorefront(dataDir) };
     }
     return loaded.storefront;
-  };
+  }
+
+  return () => (sharedLook ??= look());
 }
