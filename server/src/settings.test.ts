@@ -33,8 +33,8 @@ test('by default it listens on loopback, trusts no proxy and offers no provider'
 test.each([
   ['DATABASE_URL', 'mysql://user:hunter2@host/name', "PostgreSQL's address"],
   ['SMTP_URL', 'user:hunter2@host', "a mail server's address"],
-  ['MAIL_FROM', '', 'a sender'],
-  ['AUTH_SECRET', undefined, 'at least 32 random characters'],
+  ['MAIL_FROM', '', 'set to a sender'],
+  ['AUTH_SECRET', undefined, 'set to at least 32 random characters'],
   ['AUTH_SECRET', 'hunter2', 'at least 32 random characters'],
   ['PORT', 'http', 'a whole number from 0 to 65535'],
   ['PORT', '70000', 'a whole number from 0 to 65535'],

@@ -89,15 +89,20 @@ export function readSettings<Picked>(
   schema: z.ZodType<Picked>,
   environment: NodeJS.ProcessEnv = loadEnvironment(),
 ): Picked {
-  const given = Object.entries(environment)
-    .map(([name, value]) => [name, value?.trim()])
-    .filter(([, value]) => value);
-  const result = schema.safeParse(Object.fromEntries(given));
+  const given = Object.fromEntries(
+    Object.entries(environment)
+      .map(([name, value]) => [name, value?.trim()])
+      .filter(([, value]) => value),
+  );
+  const result = schema.safeParse(given);
   if (result.success) {
     return result.data;
   }
-  const faults = result.error.issues.map(
-    issue => `${String(issue.path[0])} must be ${issue.message}`,
+  const faults = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `${name} must be ${name in given ? '' : 'set to '}${message}`;
+  });
+  throw new OperatorError(
+    `${faults.join('; ')}. Settings go in the environment or in .env; see .env.example.`,
   );
-  throw new OperatorError(`${faults.join('; ')}. See .env.example.`);
 }

@@ -1,11 +1,19 @@
+import { OperatorError } from '../OperatorError.ts';
 import { readFiles, type ReadingFlags } from './readFiles.ts';
-import { count, print } from './terminal.ts';
+import { count, print, warn } from './terminal.ts';
 
 /** Only a row that relies on a stored menu needs the database. */
 async function storedMenus() {
   const { withDatabase } = await import('./withDatabase.ts');
   const { readMenus } = await import('../features/catalog/index.ts');
-  return withDatabase(readMenus);
+  return withDatabase(readMenus).catch(error => {
+    if (!(error instanceof OperatorError)) {
+      throw error;
+    }
+    // The rows that cannot do without a menu are then refused by name.
+    warn(`Checking without the stored chain menus. ${error.message}`);
+    return [];
+  });
 }
 
 export default async function check(

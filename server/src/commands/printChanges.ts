@@ -12,6 +12,18 @@ function describe({ kind, id, nameJa, priceYen, earlierPriceYen }: Change) {
   return `${kind} ${id} ${nameJa} ${was}${yen(priceYen)}`;
 }
 
+function countsByCity(byKind: Change[][]) {
+  const counts = new Map<string, number[]>();
+  byKind.forEach((ofKind, column) => {
+    for (const { cityId } of ofKind) {
+      const ofCity = counts.get(cityId) ?? byKind.map(() => 0);
+      ofCity[column] = (ofCity[column] ?? 0) + 1;
+      counts.set(cityId, ofCity);
+    }
+  });
+  return counts;
+}
+
 /** A few changes of each kind by name, then the counts for each city. */
 export function printChanges(changes: Change[]) {
   if (changes.length === 0) {
@@ -28,15 +40,11 @@ export function printChanges(changes: Change[]) {
     }
   }
 
-  const touched = new Set(changes.map(change => change.cityId));
-  const cities = CITY_FACTS.filter(({ id }) => touched.has(id)).map(
-    ({ id }) => [
-      id,
-      ...byKind.map(
-        ofKind => ofKind.filter(change => change.cityId === id).length,
-      ),
-    ],
-  );
+  const counts = countsByCity(byKind);
+  const cities = CITY_FACTS.flatMap(({ id }) => {
+    const ofCity = counts.get(id);
+    return ofCity ? [[id, ...ofCity]] : [];
+  });
   print('');
   printTable(
     ['city', ...CHANGE_KINDS],

@@ -53,6 +53,21 @@ describe('check', () => {
     ]);
   });
 
+  it('without a database, refuses only the branches that need a menu', async () => {
+    await catalog.write(
+      'mixed.csv',
+      `nameJa,chain,lat,lng,category,priceYen,priceCheckedAt
+まる丼 上野店,まる丼,35.7138,139.777,gyudon,450,2025-06-01
+まる丼 神田店,まる丼,35.6917,139.7709,,,`,
+    );
+    const { stdout, stderr } = await catalog.run(
+      ['check', 'mixed.csv', '--json', '--skip-invalid'],
+      { DATABASE_URL: '' },
+    );
+    expect(JSON.parse(stdout)).toMatchObject([{ priceYen: 450 }]);
+    expect(stderr).toMatch(/without the stored chain menus.*row 3/s);
+  });
+
   it('finds a stored menu for a branch that needs one', async () => {
     await importChain(400);
     const { stdout } = await catalog.run(['check', 'branches.csv', '--json']);

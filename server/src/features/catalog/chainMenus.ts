@@ -4,6 +4,7 @@ import type { Db } from '../../database/tables.ts';
 import {
   applyMenus,
   menuKey,
+  menusByChain,
   type ChainMenu,
   type Listing,
 } from '../sheets/menus.ts';
@@ -46,14 +47,10 @@ export function branchesOf(db: Db, menus: ChainMenu[]) {
 
 /** Brings a place in line with its chain's menu, which may price it off the map. */
 export function followMenus(menus: ChainMenu[]) {
-  const byChain = new Map<string | undefined, ChainMenu[]>();
-  for (const menu of menus) {
-    byChain.set(menu.chain, [...(byChain.get(menu.chain) ?? []), menu]);
-  }
+  const menusOf = menusByChain(menus);
   return (listing: Listing): StoredPlace => {
     const { inherits } = listing;
-    const lines = byChain.get(listing.restaurant.chain) ?? [];
-    const restaurant = applyMenus(listing, lines);
+    const restaurant = applyMenus(listing, menusOf(listing.restaurant.chain));
     const isPricedOut =
       inherits.includes('price') && restaurant.priceYen > MAX_PRICE_YEN;
     return {
