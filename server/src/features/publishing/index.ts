@@ -4,4 +4,3 @@ export { openPmtiles } from './pmtiles.ts';
 export { publishCatalog, type PublishProgress } from './publishCatalog.ts';
 export { rollBackCity } from './rollBackCity.ts';
 export { readServedIndex, type ServedIndex } from './servedIndex.ts';
-export type { TileSource } from './tileSource.ts';
