@@ -47,6 +47,9 @@ export const apple: ProviderAdapter = {
         identityToken,
         nonce,
         authorizationCode: authorizationCode || undefined,
+        ...(Platform.OS === 'android' && {
+          redirectUri: settings.appleReturnUrl,
+        }),
       };
     } catch (error) {
       if (isCancelled(error)) {

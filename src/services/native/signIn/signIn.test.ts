@@ -81,7 +81,10 @@ describe('Apple', () => {
       code: 'code',
     });
     await signIn('apple');
-    expect(await signIn('apple')).toEqual(credential);
+    expect(await signIn('apple')).toEqual({
+      ...credential,
+      redirectUri: settings.appleReturnUrl,
+    });
     expect(appleOnAndroid.configure).toHaveBeenNthCalledWith(2, {
       clientId: 'services-id',
       redirectUri: 'https://api.test/apple',
