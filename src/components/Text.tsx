@@ -1,4 +1,4 @@
-import { Children, useContext } from 'react';
+import { Children, memo, useContext } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -51,4 +51,4 @@ const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
 });
 
-export default Text;
+export default memo(Text);

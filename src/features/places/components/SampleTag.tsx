@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Tag from '@components/Tag';
 
@@ -6,4 +7,4 @@ const SampleTag = () => {
   return <Tag label={t('sample')} />;
 };
 
-export default SampleTag;
+export default memo(SampleTag);
