@@ -6,13 +6,14 @@ import {
   type MealQuery,
 } from '@cheap-eats/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { useCityData } from '@features/catalog';
 import { selectCurrentCityId } from '@features/cities';
 import { selectNow } from '@features/device';
 import { countActiveFilters, selectFilters } from '@features/filters';
 import { selectOrigin } from '@features/places';
 import { useHeldWhileHidden } from '@hooks/useHeldWhileHidden';
-import { useAppSelector } from '@hooks/useStore';
+import { useAppSelector, useShownSelector } from '@hooks/useStore';
 import { selectSearchText } from '../browseSlice';
 
 const NO_ROWS = new Uint32Array(0);
@@ -45,8 +46,10 @@ const answer = lruMemoize((index: CityIndex | null, query: MealQuery) => {
 
 /** The current city's places that pass the search and the filters, in order. */
 export function useMatches() {
-  const data = useCityData(useAppSelector(selectCurrentCityId));
+  const cityId = useAppSelector(selectCurrentCityId);
+  const data = useHeldWhileHidden(useCityData(cityId));
   const index = data.status === 'ready' ? data.index : null;
-  const query = useAppSelector(selectQuery);
-  return useHeldWhileHidden({ data, query, ...answer(index, query) });
+  const query = useShownSelector(selectQuery);
+  const found = useMemo(() => answer(index, query), [index, query]);
+  return { data, query, ...found };
 }

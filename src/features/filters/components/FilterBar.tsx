@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@app/theme';
 import Chip from '@components/Chip';
-import { useAppDispatch, useAppSelector } from '@hooks/useStore';
+import { useAppDispatch, useShownSelector } from '@hooks/useStore';
 import {
   countActiveFilters,
   filtersChanged,
@@ -21,7 +21,7 @@ interface FilterBarProps extends Pick<FiltersSheetProps, 'countMatches'> {
 const FilterBar = ({ countMatches, floating }: FilterBarProps) => {
   const { t } = useTranslation('filters');
   const dispatch = useAppDispatch();
-  const filters = useAppSelector(selectFilters);
+  const filters = useShownSelector(selectFilters);
   const summaries = useFilterSummaries(filters);
   const [isSheetOpen, setSheetOpen] = useState(false);
   const openSheet = () => setSheetOpen(true);
