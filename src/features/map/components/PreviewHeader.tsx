@@ -43,6 +43,7 @@ const PreviewHeader = ({ preview, onClose }: PreviewHeaderProps) => {
 const styles = StyleSheet.create({
   handle: {
     alignSelf: 'center',
+    zIndex: 1,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     marginBottom: spacing.md - TOUCH_TARGET,
