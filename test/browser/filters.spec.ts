@@ -4,6 +4,7 @@ import {
   button,
   chooseCity,
   expectRows,
+  openFilters,
   openTab,
   placeRow,
   placeRows,
@@ -116,7 +117,7 @@ test('closing the sheet discards, Apply survives a restart, and Reset restores',
   const { page, restart } = await openPhone();
   const food = (name: string) => page.getByRole('checkbox', { name });
   await chooseCity(page, 'Kanazawa');
-  await button(page, 'Filters').tap();
+  await openFilters(page);
   await food('Curry').tap();
   await expect(button(page, 'Apply · 1 meal')).toBeVisible();
   await button(page, 'Close').tap();

@@ -40,9 +40,18 @@ export async function chooseCity(page: Page, name: string) {
   await expect(button(page, `${name}, change city`)).toBeVisible();
 }
 
+const SHEET_SETTLES_MS = 500;
+
+/** Waits for the sheet to rest, because a tap on it while it slides can miss. */
+export async function openFilters(page: Page) {
+  await button(page, /^(Filters|絞り込み)/).tap();
+  await expect(page.getByRole('slider').first()).toBeInViewport();
+  await page.waitForTimeout(SHEET_SETTLES_MS);
+}
+
 /** Opens the sheet, lets `edit` change it, and applies. */
 export async function applyFilters(page: Page, edit: () => Promise<unknown>) {
-  await button(page, /^(Filters|絞り込み)/).tap();
+  await openFilters(page);
   await edit();
   await button(page, /^(Apply|適用)/).tap();
   await expect(page.getByRole('dialog')).toBeHidden();
