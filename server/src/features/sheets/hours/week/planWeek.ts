@@ -13,6 +13,7 @@ import { holds } from '../spans.ts';
 import type { Meal } from '../words/tokens.ts';
 import type { Sitting } from './addSpan.ts';
 import { changeDay } from './changeDay.ts';
+import { daysOf } from './daysOf.ts';
 
 export type Week = Record<DayKind, Sitting[]>;
 
@@ -39,9 +40,7 @@ export function planWeek(rules: readonly Rule[]): Week {
       }
       named.add(day);
     }
-    const days = isGeneralRemark(rule, rules)
-      ? DAY_KINDS
-      : (rule.group?.days ?? DAY_KINDS);
+    const days = daysOf(rule, rules, week);
     const changed = days.map(day =>
       changeDay(
         week[day],
@@ -76,18 +75,6 @@ function refuseUnclearGap(day: Sitting[]): void {
       );
     }
   }
-}
-
-/** A cell's one last order speaks of every day if it comes after ※, or as "30分前". */
-function isGeneralRemark(rule: Rule, rules: readonly Rule[]): boolean {
-  const { kind } = rule.timing;
-  const isRemark =
-    kind === 'beforeClose' || (kind === 'lastOrder' && rule.within === 'aside');
-  return (
-    isRemark &&
-    !rule.fresh.days &&
-    rules.every(other => other === rule || other.timing.kind !== kind)
-  );
 }
 
 /** In "月〜土 11:00-14:00, 金・祝前日 17:00-24:00", the eve of a holiday has Friday's lunch too. */
