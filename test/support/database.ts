@@ -9,13 +9,16 @@ import { connectDatabase } from '../../server/src/database/connect.ts';
 import { migrate } from '../../server/src/database/migrate.ts';
 import type { Db } from '../../server/src/database/tables.ts';
 
-/** A database of its own on the real PostgreSQL, migrated unless told otherwise. */
-export async function createTestDatabase({ migrated = true } = {}) {
+/** A database of its own on the real PostgreSQL, filled from `dump`, then migrated unless told otherwise. */
+export async function createTestDatabase({ migrated = true, dump = '' } = {}) {
   const url = localDatabaseUrl(
     `cheap_eats_test_${randomBytes(6).toString('hex')}`,
   );
   await ensureDatabase(url);
   const db = connectDatabase(url);
+  if (dump) {
+    await sql.raw(dump).execute(db);
+  }
   if (migrated) {
     await migrate(db);
   }

@@ -19,6 +19,8 @@ import { createTestDatabase } from './database.ts';
 interface TestServerOptions extends Partial<ServerOptions> {
   /** Imported, not published. */
   restaurants?: Restaurant[];
+  /** The SQL that the database starts from. */
+  dump?: string;
   /** Stops the clock there. Otherwise it is the real one until it is set. */
   now?: number | string;
 }
@@ -34,9 +36,9 @@ function createTestClock(start?: number | string) {
 
 /** The real API on a free port, with its own database, SMTP server and identity issuer. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { restaurants = [], now, ...overrides } = options;
+  const { restaurants = [], dump, now, ...overrides } = options;
   const clock = createTestClock(now);
-  const { db, drop } = await createTestDatabase();
+  const { db, drop } = await createTestDatabase({ dump });
   const dataDir = await mkdtemp(join(tmpdir(), 'cheap-eats-'));
   const mail = await startMailCatcher();
   const issuer = await startIdentityIssuer(clock);

@@ -54,11 +54,13 @@ async function upsert(db: Db, places: StoredPlace[]) {
     with differing as (
       select given.restaurant ->> 'id' as id, given.restaurant, given.status, given.inherits,
         coalesce(given.credits, stored.credits, '{}') as credits,
-        case when stored.id is not null then json_build_object(
+        case when stored.id is not null then jsonb_build_object(
           'cityId', stored.city_id, 'nameJa', stored.name_ja, 'nameEn', stored.name_en,
           'lat', stored.lat, 'lng', stored.lng, 'category', stored.category,
-          'priceYen', stored.price_yen, 'status', stored.status
-        ) end as before
+          'priceYen', stored.price_yen, 'status', stored.status,
+          'version', stored.last_listed_version
+        ) end as before,
+        stored.last_listed_version > 0 as was_published
       from jsonb_to_recordset(${JSON.stringify(places)})
         as given (restaurant jsonb, status text, inherits text[], credits text[])
       left join restaurants stored on stored.id = given.restaurant ->> 'id'
@@ -68,13 +70,15 @@ async function upsert(db: Db, places: StoredPlace[]) {
         or stored.inherits <> given.inherits
         or stored.credits <> given.credits
     ), written as (
-      insert into restaurants as stored (id, restaurant, status, inherits, credits)
-      select id, restaurant, status, inherits, credits from differing
+      insert into restaurants as stored (id, restaurant, status, inherits, credits, published_as)
+      select id, restaurant, status, inherits, credits, case when was_published then before end
+      from differing
       on conflict (id) do update set
         restaurant = excluded.restaurant,
         status = excluded.status,
         inherits = excluded.inherits,
         credits = excluded.credits,
+        published_as = coalesce(stored.published_as, excluded.published_as),
         last_listed_version = case
           when stored.city_id = excluded.restaurant ->> 'cityId'
           then stored.last_listed_version else 0 end

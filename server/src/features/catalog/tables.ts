@@ -1,6 +1,7 @@
 import type {
   BoundingBox,
   Category,
+  PlaceSummary,
   PlainDate,
   ReportKind,
   Restaurant,
@@ -21,6 +22,8 @@ interface RestaurantsTable {
   credits: string[];
   /** The last version of its city that listed it, or 0. */
   last_listed_version: Generated<number>;
+  /** What phones last saw of it, from an edit until the next version that lists it. */
+  published_as: PlaceSummary | null;
   // PostgreSQL derives the rest from `restaurant`.
   city_id: GeneratedAlways<string>;
   name_ja: GeneratedAlways<string>;
@@ -34,6 +37,21 @@ interface RestaurantsTable {
   sample: GeneratedAlways<boolean>;
   digest: GeneratedAlways<string>;
 }
+
+/** The places as users may see them: without the edits that await publishing. */
+type PublishedPlacesView = Pick<
+  RestaurantsTable,
+  | 'id'
+  | 'sample'
+  | 'city_id'
+  | 'name_ja'
+  | 'name_en'
+  | 'lat'
+  | 'lng'
+  | 'category'
+  | 'price_yen'
+  | 'last_listed_version'
+>;
 
 interface ChainMenusTable {
   /** The chain and the prefecture. */
@@ -73,6 +91,7 @@ interface ReportsTable {
 
 export interface CatalogTables {
   restaurants: RestaurantsTable;
+  published_places: PublishedPlacesView;
   chain_menus: ChainMenusTable;
   city_versions: CityVersionsTable;
   reports: ReportsTable;

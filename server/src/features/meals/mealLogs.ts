@@ -9,8 +9,8 @@ export const mealsOf = (db: Db, userId: string) =>
 
 export const mealsWithPlaces = (db: Db, userId: string) =>
   mealsOf(db, userId).innerJoin(
-    'restaurants',
-    'restaurants.id',
+    'published_places',
+    'published_places.id',
     'restaurant_id',
   );
 

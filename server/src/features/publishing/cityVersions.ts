@@ -53,7 +53,7 @@ export function recordVersion(db: Db, row: CityVersion, snapshot: Buffer) {
       .execute();
     await transaction
       .updateTable('restaurants')
-      .set({ last_listed_version: row.version })
+      .set({ last_listed_version: row.version, published_as: null })
       .where('city_id', '=', row.city_id)
       .where('status', '=', 'listed')
       .execute();

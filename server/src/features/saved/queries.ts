@@ -16,7 +16,7 @@ export const savedRows = signedInQuery<SavedRow>(`
     price_yen as "priceYen", sample, last_listed_version as "datasetVersion"
   from session
   left join saved_places using (user_id)
-  left join restaurants on id = restaurant_id
+  left join published_places on id = restaurant_id
   order by changed_at desc, restaurant_id
 `);
 

@@ -6,7 +6,7 @@ import { newMeal } from '../../../../test/support/meals.ts';
 import { makeRestaurant } from '../../../../test/support/restaurants.ts';
 import { NOON, serveThisFile } from '../../../../test/support/serveThisFile.ts';
 import { DAY_MS, MINUTE_MS } from '../../clock.ts';
-import { removeRestaurants } from '../catalog/index.ts';
+import { importRestaurants, removeRestaurants } from '../catalog/index.ts';
 import { publishCatalog } from '../publishing/index.ts';
 
 const ramen = makeRestaurant({ id: 'ramen' });
@@ -21,6 +21,8 @@ beforeEach(async () => {
   user = await signIn();
 });
 
+const publish = () =>
+  publishCatalog({ db, dataDir, tileSource: null, allowDrop: true });
 const minute = count => stampChange(NOON + count * MINUTE_MS);
 const save = (id, savedAt) => user.call('PUT', `/saved/${id}`, { savedAt });
 const remove = (id, at) =>
@@ -143,8 +145,6 @@ test.each([
 });
 
 test('a delisted place keeps its names, and queued saves and logs of it still sync', async () => {
-  const publish = () =>
-    publishCatalog({ db, dataDir, tileSource: null, allowDrop: true });
   await publish();
   await removeRestaurants(db, ['closing']);
   await publish();
@@ -157,4 +157,27 @@ test('a delisted place keeps its names, and queued saves and logs of it still sy
   ]);
   const { body } = await user.call('POST', '/meals', newMeal('closing'));
   expect(body.nameEn).toBe('Last Bowl');
+});
+
+test('saves and logs show an edit only once it is published', async () => {
+  const udon = makeRestaurant({ id: 'udon', cityId: 'kyoto', priceYen: 400 });
+  await importRestaurants(db, [udon]);
+  await publish();
+  await save('udon', minute(1));
+  await user.call('POST', '/meals', newMeal('udon'));
+  const logs = async () => (await user.call('GET', '/meals')).body;
+
+  const edited = { ...udon, nameEn: 'New Udon', priceYen: 450 };
+  await importRestaurants(db, [{ ...udon, priceYen: 45 }]);
+  await importRestaurants(db, [edited]);
+  expect(await saves()).toMatchObject([
+    { ...summarizePlace(udon), datasetVersion: 1 },
+  ]);
+  expect(await logs()).toMatchObject([{ nameEn: udon.nameEn }]);
+
+  await publish();
+  expect(await saves()).toMatchObject([
+    { ...summarizePlace(edited), datasetVersion: 2 },
+  ]);
+  expect(await logs()).toMatchObject([{ nameEn: 'New Udon' }]);
 });
