@@ -1,4 +1,5 @@
 import { startAccount } from '@features/account';
+import { startCatalog } from '@features/catalog';
 import { startCities } from '@features/cities';
 import { startDevice } from '@features/device';
 import { startLocation } from '@features/location';
@@ -12,6 +13,7 @@ import { createAppStore, type Runtime } from './store';
 const backgroundWork = [
   startDevice,
   startCities,
+  startCatalog,
   startLocation,
   startPacks,
   startAccount,

@@ -17,6 +17,8 @@ export function wholeStyle({
   const base = baseStyle(`${GLYPH_PROTOCOL}://glyphs`, mapStyle.background);
   return {
     ...base,
+    // Otherwise every change of pins or tiles repaints the same picture for 300 ms.
+    transition: { duration: 0 },
     sources: {
       ...(tiles && {
         streets: {

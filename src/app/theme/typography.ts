@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { scaled } from './spacing';
 
 export const fonts = {
@@ -14,7 +15,7 @@ const textStyle = (fontFamily: string, size: number, lineHeight: number) => ({
   lineHeight: scaled(lineHeight),
 });
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: textStyle(fonts.heading, 34, 42),
   title: textStyle(fonts.heading, 25, 32),
   price: textStyle(fonts.heading, 23, 26),
@@ -25,7 +26,7 @@ export const typography = {
   caption: textStyle(fonts.regular, 13, 19),
   captionStrong: textStyle(fonts.strong, 13, 19),
   tiny: textStyle(fonts.strong, 11, 15),
-};
+});
 
 /** One font for every script, since a change of font can interrupt a keyboard's conversion. */
 export const inputText = {

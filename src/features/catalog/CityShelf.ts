@@ -12,7 +12,7 @@ import { loadCity, type LoadFailure } from './loadCity';
 const IDLE_CITY_LIMIT = 2;
 
 /** The loaded cities. They stay out of Redux, which would walk and freeze them. */
-export class CityShelf {
+class CityShelf {
   private entries: ReadonlyMap<string, LoadedCity | LoadFailure> = new Map();
   private readonly loading = new Map<string, Edition>();
   /** How many screens use each city, from the least recently used. */
@@ -94,4 +94,13 @@ export class CityShelf {
     this.entries = entries;
     this.listeners.forEach(listener => listener());
   }
+}
+
+const shelves = new WeakMap<AppStore, CityShelf>();
+
+/** One shelf serves every screen, for as long as the store lives. */
+export function shelfOf(store: AppStore) {
+  const shelf = shelves.get(store) ?? new CityShelf(store);
+  shelves.set(store, shelf);
+  return shelf;
 }

@@ -1,2 +1,3 @@
 export { useCityData, type CityData } from './hooks/useCityData';
 export { useCityIndexes } from './hooks/useCityIndexes';
+export { startCatalog } from './startCatalog';
