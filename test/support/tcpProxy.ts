@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-const POSTGRES_PORT = 5432;
+const POSTGRES_PORT = Number(process.env.PGPORT) || 5432;
 
 /** A link on loopback to the service at `targetUrl`, which a test can break. */
 export async function startTcpProxy(targetUrl: string) {
