@@ -1,5 +1,11 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without a version, Babel copies its newer helpers into every module.
+      { enableBabelRuntime: require('@babel/runtime/package.json').version },
+    ],
+  ],
   plugins: [
     [
       'module-resolver',

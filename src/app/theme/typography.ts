@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { scaled } from './spacing';
 
 export const fonts = {
@@ -15,7 +14,7 @@ const textStyle = (fontFamily: string, size: number, lineHeight: number) => ({
   lineHeight: scaled(lineHeight),
 });
 
-export const typography = StyleSheet.create({
+export const typography = {
   display: textStyle(fonts.heading, 34, 42),
   title: textStyle(fonts.heading, 25, 32),
   price: textStyle(fonts.heading, 23, 26),
@@ -26,7 +25,7 @@ export const typography = StyleSheet.create({
   caption: textStyle(fonts.regular, 13, 19),
   captionStrong: textStyle(fonts.strong, 13, 19),
   tiny: textStyle(fonts.strong, 11, 15),
-});
+};
 
 /** One font for every script, since a change of font can interrupt a keyboard's conversion. */
 export const inputText = {
