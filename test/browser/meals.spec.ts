@@ -2,7 +2,14 @@ import { freshEmail } from '../support/apiClient.ts';
 import { newMeal } from '../support/meals.ts';
 import places, { diner, KANAZAWA } from './places/browse.ts';
 import { completeSignIn, expectSynced, signIn } from './support/account.ts';
-import { button, openTab, placeRow, radio, shown } from './support/browse.ts';
+import {
+  button,
+  expectSheetAtRest,
+  openTab,
+  placeRow,
+  radio,
+  shown,
+} from './support/browse.ts';
 import { expect, test as base } from './support/index.ts';
 
 // Server and phone share a fixed day, so that no run straddles midnight in Japan.
@@ -51,6 +58,7 @@ async function logMeal(page, name) {
 
 async function chooseDate(page, date) {
   await button(page, /^Date, /).tap();
+  await expectSheetAtRest(page);
   await radio(page, date).tap();
 }
 

@@ -40,13 +40,21 @@ export async function chooseCity(page: Page, name: string) {
   await expect(button(page, `${name}, change city`)).toBeVisible();
 }
 
-const SHEET_SETTLES_MS = 500;
+/** A tap on a sheet that still slides can miss. */
+export async function expectSheetAtRest(page: Page) {
+  const title = page.getByRole('dialog').getByRole('heading').first();
+  await expect(title).toBeInViewport();
+  let lastTop: number | undefined;
+  await expect(async () => {
+    const before = lastTop;
+    lastTop = (await title.boundingBox())!.y;
+    expect(lastTop).toBe(before);
+  }).toPass({ intervals: [250] });
+}
 
-/** Waits for the sheet to rest, because a tap on it while it slides can miss. */
 export async function openFilters(page: Page) {
   await button(page, /^(Filters|絞り込み)/).tap();
-  await expect(page.getByRole('slider').first()).toBeInViewport();
-  await page.waitForTimeout(SHEET_SETTLES_MS);
+  await expectSheetAtRest(page);
 }
 
 /** Opens the sheet, lets `edit` change it, and applies. */

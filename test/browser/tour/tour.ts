@@ -1,7 +1,15 @@
 import { haversineMeters, type Language } from '@cheap-eats/domain';
 import { freshEmail } from '../../support/apiClient.ts';
 import type { Backend } from '../support/backend.ts';
-import { button, openTab, placeRows, radio, shown } from '../support/browse.ts';
+import {
+  button,
+  expectSheetAtRest,
+  openFilters,
+  openTab,
+  placeRows,
+  radio,
+  shown,
+} from '../support/browse.ts';
 import { mapOf } from '../support/map.ts';
 import type { Phone } from '../support/phone.ts';
 import { anyFilling, wordsIn } from './words.ts';
@@ -38,7 +46,7 @@ export async function* tour(
   await placeRows(page).waitFor();
   yield 'map';
 
-  await tap(words.filters.title);
+  await openFilters(page);
   await radio(page, words.filters.openAt).tap();
   yield 'open-at';
   await radio(page, words.filters.openNow).tap();
@@ -94,6 +102,7 @@ export async function* tour(
   await placeRows(page).first().tap();
   yield 'meal-form';
   await tap(words.meals.form.dateButton);
+  await expectSheetAtRest(page);
   yield 'meal-date';
   await tap(words.close);
   await tap(words.meals.form.save);
