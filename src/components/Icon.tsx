@@ -1,10 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
+import type { LucideProps } from 'lucide-react-native';
+import { memo, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme, type ColorRole } from '@app/theme';
 
+export type IconGlyph = ComponentType<LucideProps>;
+
 interface IconProps {
-  glyph: LucideIcon;
+  glyph: IconGlyph;
   color?: ColorRole;
   size?: number;
 }

@@ -1,12 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { radius, TOUCH_TARGET } from '@app/theme';
-import Icon from './Icon';
+import Icon, { type IconGlyph } from './Icon';
 import Touchable, { type TouchableProps } from './Touchable';
 import { useButtonTone, type ButtonTone } from './useButtonTone';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
-  icon: LucideIcon;
+  icon: IconGlyph;
   /** Spoken, not shown. */
   label: string;
   tone?: ButtonTone;

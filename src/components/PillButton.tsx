@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, spacing, TOUCH_TARGET, useTheme } from '@app/theme';
 import Gradient from './Gradient';
-import Icon from './Icon';
+import Icon, { type IconGlyph } from './Icon';
 import Text from './Text';
 import Touchable, { type TouchableProps } from './Touchable';
 import { useButtonTone, type ButtonTone } from './useButtonTone';
@@ -10,7 +9,7 @@ import { useButtonTone, type ButtonTone } from './useButtonTone';
 interface PillButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   tone?: ButtonTone;
-  icon?: LucideIcon;
+  icon?: IconGlyph;
   small?: boolean;
   busy?: boolean;
 }

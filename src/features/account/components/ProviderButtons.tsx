@@ -7,6 +7,7 @@ import { useAppDispatch } from '@hooks/useStore';
 import { signInWithProvider } from '../accountActions';
 import { useAccountRequest } from '../hooks/useAccountRequest';
 import { useProviders } from '../hooks/useProviders';
+import GoogleMark from './GoogleMark';
 
 const ProviderButtons = () => {
   const { t } = useTranslation('account');
@@ -33,6 +34,7 @@ const ProviderButtons = () => {
             key={provider}
             label={t(`signIn.${provider}`)}
             tone={isApple ? 'inverse' : 'neutral'}
+            icon={isApple ? undefined : GoogleMark}
             disabled={signIn.isBusy}
             onPress={start}
           />
