@@ -39,10 +39,10 @@ await withPhone(
   },
   async (phone, backend) => {
     await phone.page.emulateMedia({ reducedMotion: 'reduce' });
-    await phone.restart();
     if (flags['large-text']) {
       await enlargeText(phone.page);
     }
+    await phone.restart();
     for await (const screen of tour(phone, backend, language)) {
       await phone.page.waitForTimeout(ANIMATION_MS);
       await phone.page.screenshot({ path: `${flags.out}/${screen}.png` });

@@ -1,5 +1,7 @@
 import type { Language } from '@cheap-eats/domain';
+import type { Page } from '@playwright/test';
 import { createRequire } from 'node:module';
+import { button } from '../support/browse.ts';
 
 // The app's root is CommonJS, as React Native needs, and its exports cannot be imported by name.
 const require = createRequire(new URL('../../../src/', import.meta.url));
@@ -8,6 +10,7 @@ const FEATURES = [
   'account',
   'browse',
   'filters',
+  'list',
   'map',
   'meals',
   'packs',
@@ -32,3 +35,6 @@ export const wordsIn = (language: Language) => ({
 /** Matches a label whatever fills its placeholders. */
 export const anyFilling = (label: string) =>
   new RegExp(`^${label.replace(/\{\{.*?\}\}/g, '.+')}$`);
+
+export const tapLabel = (page: Page, label: string) =>
+  button(page, anyFilling(label)).first().tap();

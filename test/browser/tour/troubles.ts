@@ -1,0 +1,86 @@
+import type { Language } from '@cheap-eats/domain';
+import type { Page } from '@playwright/test';
+import { openTab, placeRows, radio, shown } from '../support/browse.ts';
+import { mapOf } from '../support/map.ts';
+import type { Phone } from '../support/phone.ts';
+import { anyFilling, tapLabel, wordsIn } from './words.ts';
+
+/** Requests hang until `fail` is called, and fail from then on. */
+async function holdRequests(page: Page, pattern: string) {
+  let fail = () => {};
+  const failed = new Promise<void>(resolve => (fail = resolve));
+  await page.route(pattern, async route => {
+    await failed;
+    await route.fulfill({ status: 502 });
+  });
+  return { fail, release: () => page.unroute(pattern) };
+}
+
+/** The tour's end: a signed-in phone with one save loses its signal, its server and its position. */
+export async function* troubles(phone: Phone, language: Language) {
+  const { page } = phone;
+  const words = wordsIn(language);
+  const tap = (label: string) => tapLabel(page, label);
+  const see = (label: string) =>
+    shown(page, anyFilling(label)).first().waitFor();
+
+  await phone.goOffline();
+  await openTab(page, words.tabs.List);
+  await tap(words.browse.changeCity);
+  yield 'city-picker';
+  await tap('.*Osaka.*');
+  await see(words.browse.downloadHint);
+  yield 'map-offline';
+  await openTab(page, words.tabs.List);
+  yield 'list-offline';
+
+  const places = await holdRequests(page, '**/osaka/restaurants*');
+  const pack = await holdRequests(page, '**/osaka/pack*');
+  await phone.goOnline();
+  await see(words.browse.loading);
+  yield 'list-loading';
+  places.fail();
+  await see(words.browse.empty.failed);
+  yield 'list-failed';
+  await places.release();
+  await phone.restart();
+  await openTab(page, words.tabs.List);
+  await placeRows(page).first().waitFor();
+  yield 'list-far-away';
+
+  await openTab(page, words.tabs.Settings);
+  await tap(`${words.settings.offline.title}.*`);
+  await page.getByRole('searchbox').fill('Osaka');
+  await tap(`.*${words.packs.actions.download}.*`);
+  await page.getByRole('progressbar').waitFor();
+  yield 'downloading';
+  pack.fail();
+  await see(words.packs.faults.server);
+  yield 'download-failed';
+
+  await phone.context.clearPermissions();
+  await phone.restart();
+  await mapOf(page).camera();
+  await tap(words.map.locate);
+  yield 'map-location-off';
+  await openTab(page, words.tabs.List);
+  await see(words.browse.origin.off);
+  yield 'list-location-off';
+
+  await phone.goOffline();
+  await openTab(page, words.tabs.Saved);
+  await tap(words.saved.unsaveNamed);
+  yield 'saved-waiting';
+  await openTab(page, words.tabs.Settings);
+  await tap(words.sync.signOut.action);
+  yield 'sign-out';
+  await tap(words.cancel);
+
+  await openTab(page, words.tabs.List);
+  await radio(page, words.list.cheapest).waitFor();
+  // Breaks a call that every price makes.
+  await page.evaluate('delete Intl.NumberFormat.prototype.format');
+  await radio(page, words.list.cheapest).tap();
+  await see(words.crash.title);
+  yield 'crash';
+}
