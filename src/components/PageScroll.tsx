@@ -1,27 +1,29 @@
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ComponentType } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Gradient from './Gradient';
 
-interface PageScrollProps {
-  children: ReactNode;
+interface PageScrollProps extends Omit<ScrollViewProps, 'onScroll'> {
+  scroller?: ComponentType<ScrollViewProps>;
 }
 
 /** Scrolls a page together with its header, and keeps the white status bar readable. */
-const PageScroll = ({ children }: PageScrollProps) => {
+const PageScroll = ({
+  scroller: Scroller = ScrollView,
+  ...rest
+}: PageScrollProps) => {
   const { top } = useSafeAreaInsets();
   const [isAtTop, setAtTop] = useState(true);
   return (
     <>
-      <ScrollView
+      <Scroller
         bounces={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setAtTop(nativeEvent.contentOffset.y <= 0)
         }
-      >
-        {children}
-      </ScrollView>
+        {...rest}
+      />
       {!isAtTop && (
         <Gradient tone="header" style={[styles.shade, { height: top }]} />
       )}

@@ -6,6 +6,7 @@ import { spacing, TOUCH_TARGET } from '@app/theme';
 import HeaderSurface from './HeaderSurface';
 import IconButton from './IconButton';
 import Text from './Text';
+import TightSpace from './TightSpace';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -25,7 +26,7 @@ const ScreenHeader = ({
   const { t } = useTranslation();
   return (
     <HeaderSurface>
-      <View style={styles.line}>
+      <TightSpace style={styles.line}>
         {onBack && (
           <IconButton
             icon={ChevronLeft}
@@ -42,7 +43,7 @@ const ScreenHeader = ({
           )}
         </View>
         {trailing}
-      </View>
+      </TightSpace>
       {children}
     </HeaderSurface>
   );

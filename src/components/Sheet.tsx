@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginRight: -spacing.sm,
+    marginBottom: spacing.xs,
   },
   title: { flex: 1, paddingHorizontal: spacing.xs },
 });

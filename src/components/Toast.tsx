@@ -33,12 +33,15 @@ const Toast = ({ message: { message, action } }: ToastProps) => {
         role="alert"
         style={[
           styles.toast,
-          !action && styles.untouchable,
+          action ? styles.wide : styles.untouchable,
           floatingShadow,
           surface,
         ]}
       >
-        <Text variant="label" style={styles.message}>
+        <Text
+          variant="label"
+          style={[styles.message, action && styles.besideAction]}
+        >
           {message}
         </Text>
         {action && (
@@ -59,13 +62,18 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
     maxWidth: '92%',
     paddingHorizontal: spacing.lg + spacing.xs,
     borderRadius: radius.card,
   },
+  wide: { width: '100%' },
   untouchable: { pointerEvents: 'none' },
+  // An action too wide for the rest of the line goes under the message.
+  besideAction: { flexGrow: 1, flexBasis: '65%' },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 });
 

@@ -5,6 +5,7 @@ import { radius, scaled, spacing, useTheme } from '@app/theme';
 import FormScroll from '@components/FormScroll';
 import Gradient from '@components/Gradient';
 import Logo from '@components/Logo';
+import PageScroll from '@components/PageScroll';
 import Screen from '@components/Screen';
 import Text from '@components/Text';
 
@@ -31,8 +32,8 @@ const SignInLayout = ({ exit, title, body, children }: SignInLayoutProps) => {
 
   return (
     <Screen style={{ backgroundColor: colors.card }}>
-      <FormScroll
-        bounces={false}
+      <PageScroll
+        scroller={FormScroll}
         contentContainerStyle={styles.content}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}
       >
@@ -69,7 +70,7 @@ const SignInLayout = ({ exit, title, body, children }: SignInLayoutProps) => {
             </Text>
           )}
         </View>
-      </FormScroll>
+      </PageScroll>
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import { useState, type ComponentType } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, spacing } from '@app/theme';
+import TightSpace from '@components/TightSpace';
 import { BrowseNotices, FilterChips, useMatches } from '@features/browse';
 import type { MapViewProps } from '@services/mapView';
 import { useKeepInView } from '../hooks/useKeepInView';
@@ -52,14 +53,18 @@ const MapArea = ({ MapView }: MapAreaProps) => {
         frame={frame}
       />
       <ChipFade />
-      <View style={styles.head} onLayout={head.onLayout}>
+      <TightSpace style={styles.head} onLayout={head.onLayout}>
         <FilterChips floating />
         <ScrollView bounces={false} contentContainerStyle={styles.notices}>
           <BrowseNotices onMap />
         </ScrollView>
-      </View>
+      </TightSpace>
       <View style={styles.dock}>
-        {!preview && <MapOffer matches={matches} pins={pins} frame={frame} />}
+        {!preview && (
+          <TightSpace style={styles.offer}>
+            <MapOffer matches={matches} pins={pins} frame={frame} />
+          </TightSpace>
+        )}
         <LocateButton />
         <View style={styles.foot} onLayout={foot.onLayout}>
           <TileCredit />
@@ -97,6 +102,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  offer: { pointerEvents: 'box-none' },
   foot: {
     gap: spacing.xs,
     paddingVertical: spacing.xs,

@@ -8,6 +8,7 @@ import Icon from '@components/Icon';
 import Logo from '@components/Logo';
 import PillButton from '@components/PillButton';
 import Text from '@components/Text';
+import TightSpace from '@components/TightSpace';
 import { preferencesChanged, selectPreferences } from '@features/preferences';
 import { useAppDispatch, useAppSelector } from '@hooks/useStore';
 import { useFloatingSurface } from '../hooks/useFloatingSurface';
@@ -26,43 +27,42 @@ const WelcomeCard = ({ maxHeight }: WelcomeCardProps) => {
   }
   return (
     <Card style={[styles.card, surface, { maxHeight }]}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.line}>
-          <Gradient tone="brand" style={styles.badge}>
-            <Logo size={40} />
-          </Gradient>
-          <View style={styles.words}>
-            <Text role="heading" variant="heading">
-              {t('welcome.title')}
-            </Text>
-            <Text variant="caption" color="quietText">
-              {t('welcome.pins')}
-            </Text>
-          </View>
-        </View>
-        <View style={[styles.line, styles.wrapping]}>
-          <View style={styles.privacy}>
-            <Icon glyph={ShieldCheck} color="positive" size={18} />
-            <Text variant="caption" style={styles.words}>
-              {t('welcome.privacy')}
-            </Text>
-          </View>
-          <PillButton
-            small
-            label={t('welcome.dismiss')}
-            onPress={() =>
-              dispatch(preferencesChanged({ hasSeenWelcome: true }))
-            }
-          />
+      <ScrollView bounces={false} contentContainerStyle={styles.line}>
+        <Gradient tone="brand" style={styles.badge}>
+          <Logo size={40} />
+        </Gradient>
+        <View style={styles.words}>
+          <Text role="heading" variant="heading">
+            {t('welcome.title')}
+          </Text>
+          <Text variant="caption" color="quietText">
+            {t('welcome.pins')}
+          </Text>
         </View>
       </ScrollView>
+      <TightSpace style={[styles.line, styles.wrapping]}>
+        <View style={styles.privacy}>
+          <Icon glyph={ShieldCheck} color="positive" size={18} />
+          <Text variant="caption" style={styles.words}>
+            {t('welcome.privacy')}
+          </Text>
+        </View>
+        <PillButton
+          small
+          label={t('welcome.dismiss')}
+          onPress={() => dispatch(preferencesChanged({ hasSeenWelcome: true }))}
+        />
+      </TightSpace>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.sm, padding: 0 },
-  content: { gap: spacing.sm, padding: spacing.md + spacing.hair },
+  card: {
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+    padding: spacing.md + spacing.hair,
+  },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   wrapping: { flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   badge: { padding: spacing.sm, borderRadius: radius.field },

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@app/theme';
 import IconButton from '@components/IconButton';
 import Text from '@components/Text';
+import TightSpace from '@components/TightSpace';
 import { useLanguage } from '@hooks/useLanguage';
 import { formatDate } from '@utils/format';
 import { firstOfMonth, monthAfter, monthBefore, weeksOf } from '../calendar';
@@ -25,7 +26,7 @@ const Calendar = ({ value, onChange }: CalendarProps) => {
   const weeks = weeksOf(month);
 
   return (
-    <View style={styles.calendar}>
+    <TightSpace style={styles.calendar}>
       <View style={styles.line}>
         <IconButton
           icon={ChevronLeft}
@@ -69,7 +70,7 @@ const Calendar = ({ value, onChange }: CalendarProps) => {
           ))}
         </View>
       ))}
-    </View>
+    </TightSpace>
   );
 };
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@app/theme';
 import Icon from '@components/Icon';
 import Text from '@components/Text';
+import TightSpace from '@components/TightSpace';
 import { selectStreak } from '@features/sync';
 import { useAppSelector } from '@hooks/useStore';
 import WeekDots from './WeekDots';
@@ -17,7 +18,7 @@ const StreakSummary = ({ trailing }: StreakSummaryProps) => {
   const { t } = useTranslation('meals');
   const { current, longest } = useAppSelector(selectStreak);
   return (
-    <>
+    <TightSpace style={styles.summary}>
       <View style={styles.line}>
         <View
           accessible
@@ -41,11 +42,12 @@ const StreakSummary = ({ trailing }: StreakSummaryProps) => {
         {trailing}
       </View>
       <WeekDots />
-    </>
+    </TightSpace>
   );
 };
 
 const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   grow: { flex: 1 },
 });

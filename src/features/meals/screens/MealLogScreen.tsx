@@ -8,7 +8,6 @@ import PillButton from '@components/PillButton';
 import Screen from '@components/Screen';
 import ScreenHeader from '@components/ScreenHeader';
 import StateMessage from '@components/StateMessage';
-import TightSpace from '@components/TightSpace';
 import { selectAccountUser } from '@features/account';
 import { RefreshButton, selectMeals, SyncBanner } from '@features/sync';
 import { useAppSelector } from '@hooks/useStore';
@@ -50,11 +49,10 @@ const MealLogScreen = ({ navigation }: TabProps<'Meals'>) => {
   );
   return (
     <Screen>
-      <TightSpace>
-        <ScreenHeader title={t('title')} trailing={badgesButton}>
-          <StreakSummary trailing={<RefreshButton />} />
-        </ScreenHeader>
-      </TightSpace>
+      <ScreenHeader title={t('title')} trailing={badgesButton}>
+        <StreakSummary trailing={<RefreshButton />} />
+      </ScreenHeader>
+
       <SyncBanner style={styles.banner} />
       {hasMeals ? <MealList onAdd={addMeal} /> : <EmptyLog onAdd={addMeal} />}
     </Screen>
