@@ -85,7 +85,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.sm },
+  message: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    minWidth: 150,
+    paddingVertical: spacing.sm,
+  },
   dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });
 

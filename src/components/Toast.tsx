@@ -14,6 +14,7 @@ import Text from './Text';
 import TextButton from './TextButton';
 
 const ABOVE_TAB_BAR = 76;
+const WIDEST = '92%';
 
 interface ToastProps {
   message: Notice;
@@ -66,11 +67,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.lg,
-    maxWidth: '92%',
+    maxWidth: WIDEST,
     paddingHorizontal: spacing.lg + spacing.xs,
     borderRadius: radius.card,
   },
-  wide: { width: '100%' },
+  wide: { width: WIDEST },
   untouchable: { pointerEvents: 'none' },
   // An action too wide for the rest of the line goes under the message.
   besideAction: { flexGrow: 1, flexBasis: '65%' },

@@ -9,7 +9,7 @@ import { usePins } from '../hooks/usePins';
 import { usePreview } from '../hooks/usePreview';
 import { useSize } from '../hooks/useSize';
 import ChipFade from './ChipFade';
-import LocateButton from './LocateButton';
+import MapButtons from './MapButtons';
 import MapOffer from './MapOffer';
 import PinMap from './PinMap';
 import PreviewCard from './PreviewCard';
@@ -60,12 +60,9 @@ const MapArea = ({ MapView }: MapAreaProps) => {
         </ScrollView>
       </TightSpace>
       <View style={styles.dock}>
-        {!preview && (
-          <TightSpace style={styles.offer}>
-            <MapOffer matches={matches} pins={pins} frame={frame} />
-          </TightSpace>
-        )}
-        <LocateButton />
+        <MapButtons>
+          {!preview && <MapOffer matches={matches} pins={pins} frame={frame} />}
+        </MapButtons>
         <View style={styles.foot} onLayout={foot.onLayout}>
           <TileCredit />
           {preview ? (
@@ -102,7 +99,6 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  offer: { pointerEvents: 'box-none' },
   foot: {
     gap: spacing.xs,
     paddingVertical: spacing.xs,
