@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -29,6 +29,9 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const pagePadding = usePagePadding();
+  // `enableFooterMarginAdjustment` can count an unmeasured footer as -999 points,
+  // and the sheet then never opens.
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Modal
       transparent
@@ -44,7 +47,9 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
           onPress={onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
-        <SheetFooterContent value={footer}>
+        <SheetFooterContent
+          value={{ content: footer, onHeight: setFooterHeight }}
+        >
           <BottomSheet
             enablePanDownToClose
             // Sideways drags belong to the sheet's contents, such as a slider.
@@ -58,9 +63,14 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
             footerComponent={footer ? SheetFooter : undefined}
             onClose={onClose}
           >
-            <BottomSheetScrollView enableFooterMarginAdjustment={!!footer}>
+            <BottomSheetScrollView>
               <View
-                style={[styles.content, !footer && pagePadding]}
+                style={[
+                  styles.content,
+                  footer
+                    ? { paddingBottom: footerHeight + spacing.lg }
+                    : pagePadding,
+                ]}
                 onAccessibilityEscape={onClose}
               >
                 <View style={styles.titleLine}>

@@ -7,10 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@app/theme';
 
+interface Footer {
+  content?: ReactNode;
+  onHeight?: (height: number) => void;
+}
+
 /** The sheet takes its footer as a component, so the content travels by context. */
-export const SheetFooterContent = createContext<ReactNode>(null);
+export const SheetFooterContent = createContext<Footer>({});
 
 const SheetFooter = (props: BottomSheetFooterProps) => {
+  const { content, onHeight } = useContext(SheetFooterContent);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const surface = {
@@ -19,8 +25,11 @@ const SheetFooter = (props: BottomSheetFooterProps) => {
   };
   return (
     <BottomSheetFooter {...props}>
-      <View style={[styles.footer, surface]}>
-        {useContext(SheetFooterContent)}
+      <View
+        style={[styles.footer, surface]}
+        onLayout={event => onHeight?.(event.nativeEvent.layout.height)}
+      >
+        {content}
       </View>
     </BottomSheetFooter>
   );
