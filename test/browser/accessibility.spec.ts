@@ -5,14 +5,25 @@ import { tour, TOUR_POSITION } from './tour/tour.ts';
 
 const CONTROLS =
   '[role=button], [role=radio], [role=checkbox], [role=tab], [role=link], input';
+const FADE_MS = 400;
 
-async function seriousFaults(page) {
+async function scan(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+}
+
+/** A notice that is fading in or out has low contrast for that moment. */
+async function seriousFaults(page) {
+  const faults = await scan(page);
+  if (faults.length === 0) {
+    return faults;
+  }
+  await page.waitForTimeout(FADE_MS);
+  return (await scan(page)).filter(fault => faults.includes(fault));
 }
 
 const smallTargets = page =>

@@ -60,7 +60,10 @@ export async function* troubles(phone: Phone, language: Language) {
 
   await phone.context.clearPermissions();
   await phone.restart();
-  await mapOf(page).camera();
+  const { center } = await mapOf(page).camera();
+  await mapOf(page).panTo({ ...center, lat: center.lat + 0.2 });
+  await see(words.map.showNearest);
+  yield 'map-no-pins';
   await tap(words.map.locate);
   yield 'map-location-off';
   await openTab(page, words.tabs.List);
