@@ -42,7 +42,7 @@ const ja: typeof en = {
   locate: '現在地へ移動',
   outsideCities: '現在地は対応エリア外のため、{{city}}の地図を表示しています。',
   switchCity: '{{city}}に切り替える',
-  showNearest: 'いちばん近いお店を表示',
+  showNearest: '最寄りのお店へ',
   preview: {
     label: '選択中のお店',
     close: 'プレビューを閉じる',

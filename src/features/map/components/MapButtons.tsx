@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: LOCATE_ROOM,
-    bottom: spacing.hair,
+    bottom: spacing.xs + spacing.hair,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'box-none',
