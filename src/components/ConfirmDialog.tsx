@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useTheme } from '@app/theme';
 import Card from './Card';
 import FieldError from './FieldError';
+import Overlay from './Overlay';
 import PillButton from './PillButton';
 import Text from './Text';
 
@@ -33,13 +34,7 @@ const ConfirmDialog = ({
   const { colors } = useTheme();
   const paddingVertical = useSafeAreaInsets().top + spacing.lg;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={title} onClose={onCancel}>
       <ScrollView
         style={{ backgroundColor: colors.scrim }}
         contentContainerStyle={[styles.backdrop, { paddingVertical }]}
@@ -58,7 +53,7 @@ const ConfirmDialog = ({
           />
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 };
 

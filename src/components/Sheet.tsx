@@ -2,12 +2,13 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@app/theme';
 import { usePagePadding } from '@hooks/usePagePadding';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import SheetBackground from './SheetBackground';
 import SheetFooter, { SheetFooterContent } from './SheetFooter';
 import Text from './Text';
@@ -20,10 +21,7 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/**
- * Open for as long as it is mounted. The `Modal` round it holds a screen
- * reader's focus and answers Android's back button.
- */
+/** Open for as long as it is mounted. */
 const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -33,13 +31,7 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
   // and the sheet then never opens.
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView>
         <Pressable
           aria-hidden
@@ -85,7 +77,7 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
           </BottomSheet>
         </SheetFooterContent>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 };
 

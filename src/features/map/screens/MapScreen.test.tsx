@@ -82,3 +82,13 @@ it("closes the card on Android's back button", async () => {
 
   expect(screen.queryByText('Corner Udon')).toBeNull();
 });
+
+it('holds its chips to 120% text, and lets their sheet double', async () => {
+  await openMap();
+  const chip = screen.getByText('Filters');
+  expect(chip).toHaveProp('maxFontSizeMultiplier', 1.2);
+
+  fireEvent.press(chip);
+
+  expect(screen.getByText('Budget')).toHaveProp('maxFontSizeMultiplier', 2);
+});
