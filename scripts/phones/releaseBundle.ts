@@ -38,6 +38,7 @@ export function buildReleaseBundle(platform: Platform, folder: string) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--bundle-output=${script}`,
     `--sourcemap-output=${sourceMap}`,
   ]);
