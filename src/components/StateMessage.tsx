@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -19,6 +20,8 @@ export interface StateMessageProps extends Pick<
   title: string;
   body?: string;
   action?: Action;
+  /** Scrolls with the message, so that it can never crowd the action out. */
+  header?: ReactNode;
 }
 
 /** Fills a screen that is empty, offline or failed, and says what to do next. */
@@ -27,6 +30,7 @@ const StateMessage = ({
   title,
   body,
   action,
+  header,
   refreshControl,
 }: StateMessageProps) => {
   const { colors } = useTheme();
@@ -34,25 +38,29 @@ const StateMessage = ({
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={styles.page}
     >
-      <View style={[styles.disc, { backgroundColor: colors.primaryTint }]}>
-        <Icon glyph={icon} color="primary" size={32} />
-      </View>
-      <Text centered role="heading" variant="heading">
-        {title}
-      </Text>
-      {body !== undefined && (
-        <Text centered color="quietText">
-          {body}
+      {header}
+      <View style={styles.content}>
+        <View style={[styles.disc, { backgroundColor: colors.primaryTint }]}>
+          <Icon glyph={icon} color="primary" size={32} />
+        </View>
+        <Text centered role="heading" variant="heading">
+          {title}
         </Text>
-      )}
-      {action && <PillButton {...action} style={styles.action} />}
+        {body !== undefined && (
+          <Text centered color="quietText">
+            {body}
+          </Text>
+        )}
+        {action && <PillButton {...action} style={styles.action} />}
+      </View>
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',

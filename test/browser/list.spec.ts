@@ -12,6 +12,7 @@ import {
 } from './support/browse.ts';
 import { expect, STANDPOINTS, test } from './support/index.ts';
 import { mapOf } from './support/map.ts';
+import { enlargeText } from './tour/largeText.ts';
 
 test('check 1: a fresh install with location denied shows Tokyo, and all but Log meal works', async ({
   openPhone,
@@ -196,4 +197,26 @@ test('a Japanese keyboard converts without being interrupted', async ({
 
   await expect(page.getByRole('searchbox')).toHaveValue('夜鳴き');
   await expectRows(page, ['Night Ramen']);
+});
+
+test("an empty list's button can be reached below notices that fill the screen", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    viewport: { width: 320, height: 568 },
+    start: false,
+  });
+  const { page } = phone;
+  await enlargeText(page);
+  await phone.restart();
+  await openTab(page, 'List');
+  await expect(shown(page, /^Location off/)).toBeVisible();
+  await button(page, 'Search').tap();
+  await page.getByRole('searchbox').fill('xyzzy');
+
+  const showAll = button(page, 'Show all meals');
+  await showAll.scrollIntoViewIfNeeded();
+  await expect(showAll).toBeInViewport({ ratio: 0.9 });
+  await showAll.tap();
+  await expect(page.getByRole('searchbox')).toBeHidden();
 });

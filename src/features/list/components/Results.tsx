@@ -12,14 +12,12 @@ const Results = () => {
   const emptyReason = useEmptyReason();
 
   if (emptyReason) {
-    return (
-      <>
-        <View style={styles.notices}>
-          <BrowseNotices />
-        </View>
-        <StateMessage {...emptyReason} />
-      </>
+    const notices = (
+      <View style={styles.notices}>
+        <BrowseNotices />
+      </View>
     );
+    return <StateMessage {...emptyReason} header={notices} />;
   }
   return data.status === 'ready' ? (
     <ResultList city={data.index} rows={rows} query={query} />
