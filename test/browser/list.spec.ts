@@ -10,6 +10,7 @@ import {
   radio,
   shown,
 } from './support/browse.ts';
+import { gateRequests } from './support/gate.ts';
 import { expect, STANDPOINTS, test } from './support/index.ts';
 import { mapOf } from './support/map.ts';
 import { enlargeText } from './tour/largeText.ts';
@@ -106,18 +107,18 @@ test('loading, a server failure, no places and no signal each say so', async ({
 }) => {
   const phone = await openPhone({ start: false });
   const { page } = phone;
-  const request = new Promise(resolve =>
-    page.route('**/restaurants*', resolve),
-  );
+  const gate = await gateRequests(page, '**/restaurants*');
   await phone.restart();
   await openTab(page, 'List');
   await expect(shown(page, 'Loading meals…')).toBeVisible();
 
-  await page.route('**/restaurants*', route => route.abort());
-  await (await request).abort();
+  await gate.fail();
   await expect(shown(page, 'Meals could not be loaded')).toBeVisible();
-  await page.unroute('**/restaurants*');
+  // The app also retries by itself, so the server stays away until Retry has shown its effect.
+  await gate.hold();
   await button(page, 'Retry').tap();
+  await expect(shown(page, 'Loading meals…')).toBeVisible();
+  await gate.pass();
   await expect(placeRows(page).first()).toBeVisible();
 
   await chooseCity(page, 'Wakkanai');

@@ -1,20 +1,9 @@
 import type { Language } from '@cheap-eats/domain';
-import type { Page } from '@playwright/test';
 import { openTab, placeRows, radio, shown } from '../support/browse.ts';
+import { gateRequests } from '../support/gate.ts';
 import { mapOf } from '../support/map.ts';
 import type { Phone } from '../support/phone.ts';
 import { anyFilling, tapLabel, wordsIn } from './words.ts';
-
-/** Requests hang until `fail` is called, and fail from then on. */
-async function holdRequests(page: Page, pattern: string) {
-  let fail = () => {};
-  const failed = new Promise<void>(resolve => (fail = resolve));
-  await page.route(pattern, async route => {
-    await failed;
-    await route.fulfill({ status: 502 });
-  });
-  return { fail, release: () => page.unroute(pattern) };
-}
 
 /** The tour's end: a signed-in phone with one save loses its signal, its server and its position. */
 export async function* troubles(phone: Phone, language: Language) {
@@ -34,15 +23,15 @@ export async function* troubles(phone: Phone, language: Language) {
   await openTab(page, words.tabs.List);
   yield 'list-offline';
 
-  const places = await holdRequests(page, '**/osaka/restaurants*');
-  const pack = await holdRequests(page, '**/osaka/pack*');
+  const places = await gateRequests(page, '**/osaka/restaurants*');
+  const pack = await gateRequests(page, '**/osaka/pack*');
   await phone.goOnline();
   await see(words.browse.loading);
   yield 'list-loading';
-  places.fail();
+  await places.fail();
   await see(words.browse.empty.failed);
   yield 'list-failed';
-  await places.release();
+  await places.pass();
   await phone.restart();
   await openTab(page, words.tabs.List);
   await placeRows(page).first().waitFor();
@@ -54,7 +43,7 @@ export async function* troubles(phone: Phone, language: Language) {
   await tap(`.*${words.packs.actions.download}.*`);
   await page.getByRole('progressbar').waitFor();
   yield 'downloading';
-  pack.fail();
+  await pack.fail();
   await see(words.packs.faults.server);
   yield 'download-failed';
 
@@ -80,9 +69,10 @@ export async function* troubles(phone: Phone, language: Language) {
   await tap(words.cancel);
 
   await openTab(page, words.tabs.List);
-  await radio(page, words.list.cheapest).waitFor();
-  // Breaks a call that every price makes.
-  await page.evaluate('delete Intl.NumberFormat.prototype.format');
+  // Breaks a call that every price makes, but only with the tap: the clock redraws rows too.
+  await page.evaluate(
+    "addEventListener('click', () => delete Intl.NumberFormat.prototype.format, true)",
+  );
   await radio(page, words.list.cheapest).tap();
   await see(words.crash.title);
   yield 'crash';
