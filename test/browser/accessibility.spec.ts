@@ -26,17 +26,16 @@ async function seriousFaults(page) {
   return (await scan(page)).filter(fault => faults.includes(fault));
 }
 
+/** Visibility and size are read in one step, since a notice may leave at any moment. */
 const smallTargets = page =>
-  page
-    .locator(CONTROLS)
-    .filter({ visible: true })
-    .evaluateAll(controls =>
-      controls
-        .filter(
-          control => Math.min(control.offsetWidth, control.offsetHeight) < 44,
-        )
-        .map(control => control.ariaLabel ?? control.textContent),
-    );
+  page.locator(CONTROLS).evaluateAll(controls =>
+    controls
+      .filter(control => control.checkVisibility({ visibilityProperty: true }))
+      .filter(
+        control => Math.min(control.offsetWidth, control.offsetHeight) < 44,
+      )
+      .map(control => control.ariaLabel ?? control.textContent),
+  );
 
 for (const [language, colorScheme, width] of [
   ['en', 'light', 320],
