@@ -12,8 +12,9 @@ import {
 } from '../support/browse.ts';
 import { mapOf } from '../support/map.ts';
 import type { Phone } from '../support/phone.ts';
+import { catalogChanges } from './catalogChanges.ts';
 import { troubles } from './troubles.ts';
-import { anyFilling, tapLabel, wordsIn } from './words.ts';
+import { seeLabel, tapLabel, wordsIn } from './words.ts';
 
 /** Tenjin, in Fukuoka. */
 export const TOUR_POSITION = { lat: 33.5905, lng: 130.4017 };
@@ -107,7 +108,7 @@ export async function* tour(
   yield 'meal-date';
   await tap(words.close);
   await tap(words.meals.form.save);
-  await shown(page, anyFilling(words.meals.badges.justEarned)).waitFor();
+  await seeLabel(page, words.meals.badges.justEarned);
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   yield 'meal-log';
   await tap(words.meals.badges.open);
@@ -131,5 +132,6 @@ export async function* tour(
   yield 'offline-cities';
   await tap(words.back);
 
+  yield* catalogChanges(phone, language);
   yield* troubles(phone, language);
 }

@@ -1,17 +1,16 @@
 import type { Language } from '@cheap-eats/domain';
-import { openTab, placeRows, radio, shown } from '../support/browse.ts';
+import { openTab, placeRows, radio } from '../support/browse.ts';
 import { gateRequests } from '../support/gate.ts';
 import { mapOf } from '../support/map.ts';
 import type { Phone } from '../support/phone.ts';
-import { anyFilling, tapLabel, wordsIn } from './words.ts';
+import { seeLabel, tapLabel, wordsIn } from './words.ts';
 
 /** The tour's end: a signed-in phone with one save loses its signal, its server and its position. */
 export async function* troubles(phone: Phone, language: Language) {
   const { page } = phone;
   const words = wordsIn(language);
   const tap = (label: string) => tapLabel(page, label);
-  const see = (label: string) =>
-    shown(page, anyFilling(label)).first().waitFor();
+  const see = (label: string) => seeLabel(page, label);
 
   await phone.goOffline();
   await openTab(page, words.tabs.List);

@@ -1,7 +1,7 @@
 import type { Language } from '@cheap-eats/domain';
 import type { Page } from '@playwright/test';
 import { createRequire } from 'node:module';
-import { button } from '../support/browse.ts';
+import { button, shown } from '../support/browse.ts';
 
 // The app's root is CommonJS, as React Native needs, and its exports cannot be imported by name.
 const require = createRequire(new URL('../../../src/', import.meta.url));
@@ -38,3 +38,6 @@ export const anyFilling = (label: string) =>
 
 export const tapLabel = (page: Page, label: string) =>
   button(page, anyFilling(label)).first().tap();
+
+export const seeLabel = (page: Page, label: string) =>
+  shown(page, anyFilling(label)).first().waitFor();
