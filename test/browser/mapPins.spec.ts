@@ -132,10 +132,10 @@ test('a map with no pin in view leads to the nearest one', async ({
   const { page } = await openPhone({ position: inMatsue(2000, 1500) });
   await shown(page, /^7 meals match/).waitFor();
 
-  await button(page, 'Show the nearest match').tap();
+  await button(page, 'Show nearest match').tap();
 
   await mapOf(page).pin('map-pair-1');
-  await expect(button(page, 'Show the nearest match')).toBeHidden();
+  await expect(button(page, 'Show nearest match')).toBeHidden();
 });
 
 test('pins show and take taps when the streets cannot be fetched', async ({
@@ -175,7 +175,7 @@ test('a long press measures from that point, with location denied', async ({
   await openTab(page, 'List');
   await expect
     .poll(async () => (await rowSentences(page))[0])
-    .toMatch(/^Moat Curry.* 300 m/);
+    .toMatch(/^Moat Curry.* 300\sm/);
 
   await restart();
   await map.pin('map-udon');

@@ -76,7 +76,7 @@ const ja: typeof en = {
     needsAppUpdate: 'アプリを更新してください',
     needsAppUpdateBody:
       'この都市のデータは、お使いのバージョンでは読めません。',
-    noMatch: '条件に合うお店がありません',
+    noMatch: '該当するお店がありません',
     hidden_one:
       '「{{text}}」に一致する{{count, number}}件が絞り込みで非表示です。',
     hidden_other:

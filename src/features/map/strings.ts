@@ -4,7 +4,7 @@ const en = {
   outsideCities:
     'You are outside the cities on this map, so it stays on {{city}}.',
   switchCity: 'Switch to {{city}}',
-  showNearest: 'Show the nearest match',
+  showNearest: 'Show nearest match',
   preview: {
     label: 'Selected place',
     close: 'Close preview',

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   },
   facts: {
     flexGrow: 1,
-    flexBasis: '52%',
+    flexBasis: '50%',
     justifyContent: 'center',
     gap: spacing.hair,
     minHeight: TOUCH_TARGET,
