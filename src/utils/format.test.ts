@@ -1,12 +1,12 @@
 import { formatDate, formatDistance, formatYen } from './format';
 
 it.each([
-  [4, '0 m'],
-  [236, '240 m'],
-  [994, '990 m'],
-  [996, '1.00 km'],
-  [1238, '1.24 km'],
-  [9_712_046, '9,712.05 km'],
+  [4, '0\u00a0m'],
+  [236, '240\u00a0m'],
+  [994, '990\u00a0m'],
+  [996, '1.00\u00a0km'],
+  [1238, '1.24\u00a0km'],
+  [9_712_046, '9,712.05\u00a0km'],
 ])('writes %d m as %s', (meters, text) => {
   expect(formatDistance(meters)).toBe(text);
 });

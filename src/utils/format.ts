@@ -16,14 +16,14 @@ export const joinParts = (
   separator = ' · ',
 ) => parts.filter(Boolean).join(separator);
 
-/** To the nearest 10 m: "240 m", "1.24 km". */
+/** To the nearest 10 m: "240 m", "1.24 km". No line breaks at the space. */
 export function formatDistance(meters: number): string {
   const tens = Math.round(meters / 10);
   if (tens < 100) {
-    return `${tens * 10} m`;
+    return `${tens * 10}\u00a0m`;
   }
   const hundredths = String(tens % 100).padStart(2, '0');
-  return `${formatCount(Math.floor(tens / 100))}.${hundredths} km`;
+  return `${formatCount(Math.floor(tens / 100))}.${hundredths}\u00a0km`;
 }
 
 const dateLocales = { en: enUS, ja };

@@ -80,7 +80,7 @@ test('open states follow the clock, and warn when the walk is too long', async (
   });
   await openTab(page, 'List');
   const udon = placeRow(page, 'Far Udon');
-  await expect(udon).toContainText(/Last order in 1[45] min/);
+  await expect(udon).toContainText(/Last order in 1[45]\smin/);
   await expect(udon).toContainText('Stops serving before you could walk there');
   await expect(udon).toContainText('Holiday: hours may differ');
 

@@ -70,7 +70,7 @@ test('check 5: Nearest reorders the rows, with distances within 10 m', async ({
   ]);
   for (const place of places) {
     const text = await placeRow(page, place.nameEn).innerText();
-    const [, figure, unit] = /([\d.]+) (k?m) /.exec(text)!;
+    const [, figure, unit] = /([\d.]+)\s(k?m) /.exec(text)!;
     const meters = Number(figure) * (unit === 'km' ? 1000 : 1);
     expect(Math.abs(meters - haversineMeters(position, place))).toBeLessThan(
       10,
@@ -84,7 +84,7 @@ test('from far away, distances start at the position until the user prefers the 
   const { page } = await openPhone({ position: STANDPOINTS.Paris });
   await chooseCity(page, 'Kanazawa');
   await openTab(page, 'List');
-  await expect(placeRow(page, 'Day Diner')).toContainText(/9,\d{3}\.\d\d km/);
+  await expect(placeRow(page, 'Day Diner')).toContainText(/9,\d{3}\.\d\d\skm/);
 
   await button(page, 'Measure from its centre').tap();
   await expect(placeRow(page, 'Day Diner')).toContainText('240 m');

@@ -90,7 +90,7 @@ test('a chosen city stands when a position arrives, until "locate me"', async ({
   await map.tapPin('map-udon');
 
   await moveTo(inOsaka);
-  await expect(map.card).toContainText(/ 23\d\.\d\d km/);
+  await expect(map.card).toContainText(/ 23\d\.\d\d\skm/);
   await expect(button(page, 'Matsue, change city')).toBeVisible();
 
   await button(page, 'Locate me').tap();

@@ -34,10 +34,10 @@ test('check 7: three anonymous saves are still there after a restart', async ({
   await phone.restart();
   await openTab(page, 'Saved');
   await expect(placeRow(page, ramen.nameEn)).toContainText(
-    /¥690.*220 m.*Open 24 hours/,
+    /¥690.*220\sm.*Open 24 hours/,
   );
-  await expect(placeRow(page, curry.nameEn)).toContainText(/¥480.*440 m/);
-  await expect(placeRow(page, sushi.nameEn)).toContainText(/¥950.*670 m/);
+  await expect(placeRow(page, curry.nameEn)).toContainText(/¥480.*440\sm/);
+  await expect(placeRow(page, sushi.nameEn)).toContainText(/¥950.*670\sm/);
   expect(
     phone.requests.filter(request => request.url().includes('/saved')),
   ).toEqual([]);

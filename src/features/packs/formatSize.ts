@@ -2,4 +2,4 @@
 export const megabytes = (bytes: number) =>
   (Math.ceil(bytes / 100_000) / 10).toFixed(1);
 
-export const formatSize = (bytes: number) => `${megabytes(bytes)} MB`;
+export const formatSize = (bytes: number) => `${megabytes(bytes)}\u00a0MB`;

@@ -33,7 +33,7 @@ it.each([
     { hours: everyDay('00:00', '00:00') },
   ],
   ['01-04T23:45', 'Open until 03:00', '03:00まで営業', touching],
-  ['01-07T13:40', 'Closes in 20 min', 'あと20分で閉店', split],
+  ['01-07T13:40', 'Closes in 20\u00a0min', 'あと20分で閉店', split],
   ['01-07T15:00', 'Closed · opens 17:00', '営業時間外 · 17:00から営業', split],
   [
     '01-07T23:00',
@@ -41,7 +41,7 @@ it.each([
     '営業時間外 · 金曜11:00から営業',
     split,
   ],
-  ['01-07T23:20', 'Last order in 10 min', 'ラストオーダーまで10分', late],
+  ['01-07T23:20', 'Last order in 10\u00a0min', 'ラストオーダーまで10分', late],
   ['01-07T23:40', 'Last order passed', 'ラストオーダー終了', late],
   [
     '01-02T12:00',
