@@ -30,6 +30,8 @@ export interface Rule extends Scope {
   text: string;
   /** What was named since the last timing. */
   fresh: { days?: string; meal?: string };
+  /** How many semicolons come before it. */
+  clause: number;
 }
 
 /** Walks a cell's phrases and keeps track of what governs each timing. */
@@ -38,6 +40,7 @@ class Scoper {
   readonly closings: Closing[] = [];
   private scope: Scope = {};
   private fresh: Rule['fresh'] = {};
+  private clause = 0;
   private readonly outer: Scope[] = [];
   /** "ランチ 平日… 土日… ディナー…" nests days in meals; "平日 ランチ… ディナー…" does the reverse. */
   private ledBy?: 'days' | 'meals';
@@ -53,6 +56,7 @@ class Scoper {
         this.leave('aside');
         return this.enter('aside');
       case 'break':
+        if (phrase.text.startsWith(';')) this.clause += 1;
         return this.leave('aside');
       case 'days':
         return this.nameDays(phrase);
@@ -147,7 +151,8 @@ class Scoper {
 
   private addRule(timing: Timing, text: string): void {
     if (timing.kind === 'span') this.scope.group?.spans.push(timing.span);
-    this.rules.push({ timing, text, fresh: this.fresh, ...this.scope });
+    const { fresh, clause, scope } = this;
+    this.rules.push({ timing, text, fresh, clause, ...scope });
     this.fresh = {};
   }
 }

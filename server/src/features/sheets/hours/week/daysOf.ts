@@ -29,7 +29,9 @@ export function daysOf(
     rules.every(other => other === rule || other.timing.kind !== kind);
   if (!isLoneLastOrder) return ownDays;
   if (kind === 'beforeClose' || rule.within === 'aside') return DAY_KINDS;
-  if (rule !== rules.at(-1)) return ownDays;
+  // An export lists days between semicolons, each with its own last order or none.
+  const isFencedIn = rule.clause > 0 && rule.clause === rules.at(-2)?.clause;
+  if (rule !== rules.at(-1) || isFencedIn) return ownDays;
 
   const closings = ownDays.flatMap(day => closingOf(week[day]) ?? []);
   return DAY_KINDS.filter(
