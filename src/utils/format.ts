@@ -30,7 +30,7 @@ const dateLocales = { en: enUS, ja };
 
 const datePatterns = {
   full: { en: 'd MMM yyyy', ja: 'yyyy年M月d日' },
-  day: { en: 'd MMM', ja: 'M月d日' },
+  day: { en: 'd\u00a0MMM', ja: 'M月d日' },
   dayWithWeekday: { en: 'EEE d MMM', ja: 'M月d日（EEE）' },
   month: { en: 'MMMM yyyy', ja: 'yyyy年M月' },
   weekday: { en: 'EEE', ja: 'EEE曜' },

@@ -45,7 +45,7 @@ it.each([
   ['01-07T23:40', 'Last order passed', 'ラストオーダー終了', late],
   [
     '01-02T12:00',
-    'Closed · opens 4 Jan',
+    'Closed · opens 4\u00a0Jan',
     '営業時間外 · 1月4日から営業',
     newYear,
   ],
