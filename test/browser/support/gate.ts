@@ -1,11 +1,11 @@
 import type { Page, Route } from '@playwright/test';
 
-type Answer = (route: Route) => Promise<void>;
+type Answer = (route: Route) => unknown;
 
 /** Matching requests hang until the gate is told to fail or pass them, and all later ones. */
 export async function gateRequests(page: Page, pattern: string) {
   const held: Route[] = [];
-  const hold: Answer = async route => void held.push(route);
+  const hold: Answer = route => held.push(route);
   let answer = hold;
   await page.route(pattern, route => answer(route));
 
